@@ -1,0 +1,11 @@
+import { stopServices } from '../../scripts/stack/lifecycle';
+import { getStackPorts, isPortListening } from '../../scripts/stack/stackPorts';
+import { startEmulators } from '../../scripts/stack/startEmulators';
+
+/** Starts the emulators, unless `npm run emulators` already runs them. */
+export async function setup() {
+  const ports = getStackPorts('serverTests');
+  if (!(await isPortListening(ports.firestore))) await startEmulators({ ports });
+}
+
+export const teardown = stopServices;

@@ -1,0 +1,23 @@
+import { defineConfig } from 'vitest/config';
+import { getEmulatorEnvironment } from './scripts/stack/environment';
+import { getStackPorts } from './scripts/stack/stackPorts';
+
+export default defineConfig({
+  cacheDir: '.cache/vitest',
+  test: {
+    projects: [
+      { test: { name: 'domain', include: ['test/domain/**/*.test.ts'], testTimeout: 60_000 } },
+      {
+        test: {
+          name: 'server',
+          include: ['test/{rules,functions,dev}/**/*.test.ts'],
+          globalSetup: 'test/support/emulatorSetup.ts',
+          env: getEmulatorEnvironment(getStackPorts('serverTests')),
+          // The Firestore emulator can hold a contended lock for 30 seconds.
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
+    ],
+  },
+});
