@@ -1,0 +1,3 @@
+export { findCity } from './lookup';
+export { findNearestCity } from './nearest';
+export { searchCities } from './search';
