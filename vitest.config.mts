@@ -1,6 +1,4 @@
 import { defineConfig } from 'vitest/config';
-import { getEmulatorEnvironment } from './scripts/stack/environment';
-import { getStackPorts } from './scripts/stack/stackPorts';
 
 export default defineConfig({
   cacheDir: '.cache/vitest',
@@ -12,7 +10,6 @@ export default defineConfig({
           name: 'server',
           include: ['test/{rules,functions,dev}/**/*.test.ts'],
           globalSetup: 'test/support/emulatorSetup.ts',
-          env: getEmulatorEnvironment(getStackPorts('serverTests')),
           // The Firestore emulator can hold a contended lock for 30 seconds.
           testTimeout: 60_000,
           hookTimeout: 60_000,

@@ -10,11 +10,10 @@ export const OFFLINE_ENVIRONMENT = {
   NO_UPDATE_NOTIFIER: '1',
 };
 
-/** The variables that point firebase-admin and the rules test library at the emulators. */
-export function getEmulatorEnvironment(ports: Ports) {
-  return {
-    ...OFFLINE_ENVIRONMENT,
+/** Points firebase-admin and the rules test library at the emulators, here and in child processes. */
+export function connectToEmulators(ports: Ports): void {
+  Object.assign(process.env, OFFLINE_ENVIRONMENT, {
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
-  };
+  });
 }

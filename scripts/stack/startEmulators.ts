@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Ports } from '../../dev/ports';
 import { LOOPBACK_HOST, PROJECT_ID } from '../../dev/project';
-import { getEmulatorEnvironment } from './environment';
+import { connectToEmulators } from './environment';
 import { resolveFromRoot } from './paths';
 import { assertEmulatorPrerequisites } from './prerequisites';
 import { assertPortsFree } from './stackPorts';
@@ -82,5 +82,5 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
     readyPattern: /All emulators ready/,
     onOutput: options.onOutput,
   });
-  Object.assign(process.env, getEmulatorEnvironment(ports));
+  connectToEmulators(ports);
 }
