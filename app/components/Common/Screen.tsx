@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors } from '../../constants/theme';
+import { FocusedStatusBar } from './FocusedStatusBar';
+import { OfflineBanner } from './OfflineBanner';
+import { PinnedFooter } from './PinnedFooter';
+import { TopBar, type TopBarProps } from './TopBar';
+
+type ScreenProps = TopBarProps & {
+  offlineDetail?: string;
+  statusBarStyle?: 'light' | 'dark';
+  /** Pinned above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/**
+ * Without `title` or `center` there is no top bar: the content starts under the status bar, and
+ * the caller positions its own OfflineBanner.
+ */
+export function Screen({
+  offlineDetail,
+  statusBarStyle = 'dark',
+  footer,
+  children,
+  ...topBarProps
+}: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const hasTopBar = topBarProps.title !== undefined || topBarProps.center !== undefined;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!!footer}
+      // The keyboard covers the bottom inset that the footer already pads.
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
+      <FocusedStatusBar style={statusBarStyle} />
+      {hasTopBar && (
+        <>
+          <TopBar {...topBarProps} />
+          <OfflineBanner detail={offlineDetail} />
+        </>
+      )}
+      <View style={styles.content}>{children}</View>
+      {!!footer && <PinnedFooter>{footer}</PinnedFooter>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  content: { flex: 1 },
+});

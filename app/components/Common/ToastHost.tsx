@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native';
+import { Toaster } from 'sonner-native';
+
+import { colors, radii, shadows, sizes, spacing, typography } from '../../constants/theme';
+import { useIsTopToastHost } from '../../hooks/common/useIsTopToastHost';
+import { Icon } from './Icon';
+
+const ICONS = {
+  info: <Icon name="information-circle" color="onColor" />,
+  error: <Icon name="alert-circle" color="gold" />,
+};
+
+/** Mounted at the root and in each modal, since a modal covers the root. Only the top one renders. */
+export function ToastHost() {
+  const isTopHost = useIsTopToastHost();
+  if (!isTopHost) return null;
+
+  return (
+    <Toaster
+      // The keyboard, the tab bar and pinned footers occupy the bottom edge.
+      position="top-center"
+      visibleToasts={2}
+      icons={ICONS}
+      toastOptions={{
+        style: styles.toast,
+        toastContainerStyle: styles.container,
+        toastContentStyle: styles.content,
+        textContainerStyle: styles.text,
+        titleStyle: styles.title,
+        buttonsStyle: styles.buttons,
+        actionButtonStyle: styles.action,
+        actionButtonTextStyle: styles.actionLabel,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'center', width: '100%', maxWidth: sizes.column },
+  toast: {
+    ...shadows.floating,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.night,
+  },
+  content: { alignItems: 'center', gap: spacing.md },
+  text: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 40 },
+  title: { ...typography.label, flex: 1, color: colors.onColor },
+  buttons: { marginTop: 0 },
+  action: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    borderWidth: 0,
+    borderRadius: radii.control,
+    backgroundColor: colors.frostFaint,
+  },
+  actionLabel: { ...typography.label, color: colors.gold },
+});
