@@ -1,0 +1,63 @@
+import { randomInt } from 'node:crypto';
+
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { UserDocument } from '../../../domain/model/user';
+import {
+  REFERRAL_ALPHABET,
+  REFERRAL_PREFIX,
+  REFERRAL_SUFFIX_LENGTH,
+} from '../../../domain/referralCodes';
+import type { ServerContext } from '../core/context';
+import { readDocument } from '../core/firestore';
+import { computeKeyedHash } from '../core/hashing';
+import { getUsers } from '../members/collections';
+import { getAccountEmails, getReferralCodes } from './collections';
+
+/** `email` must be normalized. The address of a deleted account gets a new account. */
+export function findOrCreateAccount(server: ServerContext, email: string): Promise<UserDocument> {
+  const { db, now } = server;
+  const emailReference = getAccountEmails(db).doc(computeKeyedHash(server, 'email', email));
+
+  return db.runTransaction(async (transaction) => {
+    const pointer = await readDocument(emailReference, transaction);
+    const existingUser =
+      pointer && (await readDocument(getUsers(db).doc(pointer.userId), transaction));
+    if (existingUser && existingUser.status !== 'deleted') return existingUser;
+
+    const userReference = getUsers(db).doc();
+    const user: UserDocument = {
+      id: userReference.id,
+      email,
+      role: 'member',
+      status: 'pending',
+      profile: null,
+      searchName: '',
+      verification: 'none',
+      referralCode: await findUnusedReferralCode(server, transaction),
+      referredBy: null,
+      rejectReason: null,
+      timeZone: 'UTC',
+      revision: 0,
+      createdAt: now,
+      submittedAt: null,
+      deletedAt: null,
+    };
+    transaction.create(userReference, user);
+    transaction.create(getReferralCodes(db).doc(user.referralCode), { userId: user.id });
+    transaction.set(emailReference, { userId: user.id });
+    return user;
+  });
+}
+
+async function findUnusedReferralCode(
+  server: ServerContext,
+  transaction: Transaction,
+): Promise<string> {
+  const characters = Array.from({ length: REFERRAL_SUFFIX_LENGTH }, () =>
+    REFERRAL_ALPHABET.charAt(randomInt(REFERRAL_ALPHABET.length)),
+  );
+  const code = `${REFERRAL_PREFIX}-${characters.join('')}`;
+  const owner = await readDocument(getReferralCodes(server.db).doc(code), transaction);
+  return owner ? findUnusedReferralCode(server, transaction) : code;
+}

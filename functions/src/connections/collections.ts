@@ -1,0 +1,9 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { BlockDocument, ConnectionDocument } from '../../../domain/model/connection';
+import { getCollection } from '../core/firestore';
+
+export const getConnections = (db: Firestore) =>
+  getCollection<ConnectionDocument>(db, 'connections');
+
+export const getBlocks = (db: Firestore) => getCollection<BlockDocument>(db, 'blocks');
