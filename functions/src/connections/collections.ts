@@ -6,4 +6,7 @@ import { getCollection } from '../core/firestore';
 export const getConnections = (db: Firestore) =>
   getCollection<ConnectionDocument>(db, 'connections');
 
+export const queryConnectionsOfMember = (db: Firestore, memberId: string) =>
+  getConnections(db).where('memberIds', 'array-contains', memberId);
+
 export const getBlocks = (db: Firestore) => getCollection<BlockDocument>(db, 'blocks');

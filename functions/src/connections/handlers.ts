@@ -1,4 +1,14 @@
 import type { connectionsContract } from '../../../domain/contract/connections';
 import type { Handlers } from '../core/handlers';
+import { registerDevice, unregisterDevice } from '../push/devices';
+import { listBlockedMembers } from './listBlockedMembers';
+import { setBlocked } from './setBlocked';
+import { updateConnection } from './updateConnection';
 
-export const connectionsHandlers: Handlers<typeof connectionsContract> = {};
+export const connectionsHandlers: Handlers<typeof connectionsContract> = {
+  updateConnection,
+  setBlocked,
+  listBlockedMembers,
+  registerDevice,
+  unregisterDevice,
+};

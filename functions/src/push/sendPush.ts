@@ -6,12 +6,13 @@ import {
   type PushKind,
 } from '../../../domain/push';
 import type { ServerContext } from '../core/context';
-import { readDocument, readQuery } from '../core/firestore';
+import { readDocument } from '../core/firestore';
 import type { PushSender } from '../core/services';
 import { translate } from '../locales/translate';
 import { getUsers } from '../members/collections';
 import { canSeeMember, readViewer } from '../members/visibility';
-import { getDeviceTokens, getNotificationSettings } from './collections';
+import { getNotificationSettings } from './collections';
+import { readDevicesOfMember } from './devices';
 
 interface PushRequest {
   kind: PushKind;
@@ -36,7 +37,7 @@ async function deliverPush(
   { kind, senderId, recipientId, path }: PushRequest,
 ): Promise<void> {
   const { db } = server;
-  const tokens = await readQuery(getDeviceTokens(db).where('userId', '==', recipientId));
+  const tokens = await readDevicesOfMember(server, recipientId);
   if (tokens.length === 0) return;
 
   const [recipient, sender, storedSettings] = await Promise.all([
