@@ -38,22 +38,32 @@ export interface IdCheckView {
   createdAt: EpochMs;
 }
 
+export type ReportStatus = 'open' | 'actioned' | 'dismissed';
+export type ContentState = 'visible' | 'deletedByAuthor' | 'removedByAdmin';
+
+/** A copy of the content at the time of the report. For a member, their bio and photos. */
+export interface ReportEvidence {
+  /** The author's name at that time. */
+  displayName: string;
+  text: string;
+  imageKeys: string[];
+  /** The note of the reported member's connection request to the reporter, or empty. */
+  requestNote: string;
+}
+
 export interface ReportView {
   id: string;
   targetType: ReportTarget['type'];
   reason: ReportReason;
   note: string;
-  /** A copy of the content at the time of the report. */
-  evidence: { text: string; imageKeys: string[] };
-  contentState: 'visible' | 'deletedByAuthor' | 'removedByAdmin';
+  evidence: ReportEvidence;
+  contentState: ContentState;
   /** Null, like `reportedMember`, after that account is deleted. */
   reporter: MemberSummary | null;
   reportedMember: AdminMemberView | null;
-  earlierReports: {
-    reason: ReportReason;
-    status: 'open' | 'actioned' | 'dismissed';
-    createdAt: EpochMs;
-  }[];
+  /** The most recent other reports on `reportedMember`, newest first. */
+  otherReports: { id: string; reason: ReportReason; status: ReportStatus; createdAt: EpochMs }[];
+  otherReportCount: number;
   createdAt: EpochMs;
 }
 
@@ -65,6 +75,7 @@ export type AdminActionName =
   | 'verifyIdCheck'
   | 'rejectIdCheck'
   | 'dismissReport'
+  | 'upholdReport'
   | 'removeContent'
   | 'suspendMember'
   | 'restoreMember'
@@ -121,6 +132,7 @@ export const adminContract = {
     output: declareOutput(),
   },
 
+  /** Omits reports on the caller, which would name the reporter. */
   listReports: { input: pageRequestSchema, output: declareOutput<Page<ReportView>>() },
   resolveReport: {
     input: decisionSchema.extend({
@@ -137,7 +149,7 @@ export const adminContract = {
     output: declareOutput(),
   },
 
-  /** Matches a name or an address. An empty `query` lists the newest members. */
+  /** Matches word prefixes of a name or an address. An empty `query` lists the newest members. */
   searchMembers: {
     input: pageRequestSchema.extend({ query: createTextSchema(254) }),
     output: declareOutput<Page<AdminMemberView>>(),
