@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import { encodeIssue } from '../errors';
-import { makeOptional } from '../schemas/fields';
+import { idSchema, makeOptional } from '../schemas/fields';
+import { extractSignInCode, SIGN_IN_CODE_LENGTH } from '../signInCodes';
 import { declareOutput, type Contract } from './operation';
 
-export const SIGN_IN_CODE_LENGTH = 6;
+/** Long enough for a whole mail or invitation message. */
+const MAX_PASTED_LENGTH = 1000;
 
 export const emailSchema = z
   .string()
@@ -12,10 +14,6 @@ export const emailSchema = z
   .toLowerCase()
   .max(254, encodeIssue('invalidEmail'))
   .pipe(z.email(encodeIssue('invalidEmail')));
-
-export function extractDigits(input: string): string {
-  return input.normalize('NFKC').replace(/\D/g, '');
-}
 
 export const signInContract = {
   requestCode: {
@@ -27,10 +25,12 @@ export const signInContract = {
       email: emailSchema,
       code: z
         .string()
-        .max(100)
-        .overwrite(extractDigits)
+        .max(MAX_PASTED_LENGTH)
+        .overwrite(extractSignInCode)
         .length(SIGN_IN_CODE_LENGTH, encodeIssue('incompleteCode')),
-      referral: makeOptional(z.string().max(300, encodeIssue('referralNotFound'))),
+      referral: makeOptional(z.string().max(MAX_PASTED_LENGTH, encodeIssue('referralNotFound'))),
+      /** A random id. A used code is accepted again with the same id, for a lost response. */
+      attemptId: makeOptional(idSchema),
     }),
     output: declareOutput<{ token: string }>(),
   },

@@ -10,27 +10,26 @@ import {
 } from '../../../domain/referralCodes';
 import type { ServerContext } from '../core/context';
 import { readDocument } from '../core/firestore';
-import { computeKeyedHash } from '../core/hashing';
 import { getUsers } from '../members/collections';
-import { getAccountEmails, getReferralCodes } from './collections';
+import { getEmailPointer, getReferralCodes } from './collections';
+import { findAccountByEmail } from './findAccount';
+import { readMailbox } from './mailboxes';
 
 /** `email` must be normalized. The address of a deleted account gets a new account. */
 export function findOrCreateAccount(server: ServerContext, email: string): Promise<UserDocument> {
   const { db, now } = server;
-  const emailReference = getAccountEmails(db).doc(computeKeyedHash(server, 'email', email));
 
   return db.runTransaction(async (transaction) => {
-    const pointer = await readDocument(emailReference, transaction);
-    const existingUser =
-      pointer && (await readDocument(getUsers(db).doc(pointer.userId), transaction));
-    if (existingUser && existingUser.status !== 'deleted') return existingUser;
+    const existingUser = await findAccountByEmail(server, email, transaction);
+    if (existingUser) return existingUser;
 
+    const mailbox = await readMailbox(server, transaction, email);
     const userReference = getUsers(db).doc();
     const user: UserDocument = {
       id: userReference.id,
       email,
       role: 'member',
-      status: 'pending',
+      status: mailbox.isSuspended ? 'suspended' : 'pending',
       profile: null,
       searchName: '',
       verification: 'none',
@@ -45,7 +44,7 @@ export function findOrCreateAccount(server: ServerContext, email: string): Promi
     };
     transaction.create(userReference, user);
     transaction.create(getReferralCodes(db).doc(user.referralCode), { userId: user.id });
-    transaction.set(emailReference, { userId: user.id });
+    transaction.set(getEmailPointer(server, email), { userId: user.id });
     return user;
   });
 }

@@ -1,4 +1,11 @@
 import type { accountsContract } from '../../../domain/contract/accounts';
 import type { Handlers } from '../core/handlers';
+import { getReferralSummary } from './referrals';
+import { saveProfile } from './saveProfile';
+import { startSession } from './startSession';
 
-export const accountsHandlers: Handlers<typeof accountsContract> = {};
+export const accountsHandlers: Handlers<typeof accountsContract> = {
+  startSession,
+  saveProfile,
+  getReferralSummary,
+};
