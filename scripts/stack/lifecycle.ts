@@ -1,4 +1,5 @@
 import { constants } from 'node:os';
+
 import { ScriptError } from './ScriptError';
 
 type Cleanup = () => Promise<unknown>;

@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+
 import { ScriptError } from './ScriptError';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import net from 'node:net';
+
 import { getPorts, type Ports } from '../../dev/ports';
 import { LOOPBACK_HOST } from '../../dev/project';
 import { ScriptError } from './ScriptError';
@@ -7,6 +8,8 @@ import { ScriptError } from './ScriptError';
 // Each purpose has its own range, so tests and benchmarks run beside `npm run dev`.
 const PURPOSE_OFFSETS = { dev: 0, serverTests: 10_000, benchmarks: 10_500, browserTests: 20_000 };
 const MAX_CHECKOUT_OFFSET = 490;
+
+export type StackPurpose = keyof typeof PURPOSE_OFFSETS;
 
 // https://fetch.spec.whatwg.org/#port-blocking
 const BROWSER_BLOCKED_PORTS = [4190, 5061];
@@ -22,7 +25,7 @@ function readCheckoutOffset(): number {
   return offset;
 }
 
-export function getStackPorts(purpose: keyof typeof PURPOSE_OFFSETS): Ports {
+export function getStackPorts(purpose: StackPurpose): Ports {
   const ports = getPorts(PURPOSE_OFFSETS[purpose] + readCheckoutOffset());
   const blockedPort = Object.values(ports).find((port) => BROWSER_BLOCKED_PORTS.includes(port));
   if (blockedPort) {

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+
 import type { Ports } from '../../dev/ports';
 import { LOOPBACK_HOST, PROJECT_ID } from '../../dev/project';
 import { connectToEmulators } from './environment';

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
+
 import { OFFLINE_ENVIRONMENT } from './environment';
 import { failScript, registerCleanup } from './lifecycle';
 import { ROOT_DIRECTORY } from './paths';

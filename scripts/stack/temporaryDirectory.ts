@@ -1,6 +1,7 @@
 import { mkdtemp, realpath, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
 import { registerCleanup } from './lifecycle';
 
 /** Creates a directory that is removed when the services stop. */

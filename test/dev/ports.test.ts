@@ -1,4 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
+
 import { getPorts } from '../../dev/ports';
 import { assertPortsFree, getStackPorts } from '../../scripts/stack/stackPorts';
 

@@ -1,0 +1,46 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './scripts/stack/prerequisites';
+import { getStackUrl, usesDevStack } from './test/e2e/support/stack';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  workers: 2,
+  retries: 0,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: getStackUrl('app'),
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1,
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-sync',
+        '--disable-quic',
+        '--disable-gpu',
+        '--use-fake-device-for-media-stream',
+      ],
+    },
+  },
+  webServer: usesDevStack
+    ? undefined
+    : {
+        command: 'node --import tsx scripts/browserTestStack.ts',
+        url: getStackUrl('app'),
+        timeout: 600_000,
+        stdout: 'pipe',
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 60_000 },
+      },
+});

@@ -1,0 +1,34 @@
+import { runScript } from './stack/lifecycle';
+import { assertEmulatorPrerequisites, findChromium } from './stack/prerequisites';
+import { runCommand } from './stack/runCommand';
+import { ScriptError } from './stack/ScriptError';
+
+const failedSteps: string[] = [];
+
+/** Runs npm scripts one after another, and prints each one's output when it ends. */
+async function runSteps(steps: string[]): Promise<void> {
+  for (const step of steps) {
+    console.log(`Running ${step}...`);
+    console.time(step);
+    try {
+      console.log(await runCommand('npm', ['run', '--silent', step]));
+    } catch (error) {
+      if (!(error instanceof ScriptError)) throw error;
+      console.error(error.message);
+      failedSteps.push(step);
+    }
+    console.timeEnd(step);
+  }
+}
+
+runScript(async () => {
+  assertEmulatorPrerequisites();
+  findChromium();
+
+  // The static checks use one core each. The test runners spread over all cores themselves.
+  await Promise.all([runSteps(['lint']), runSteps(['format:check', 'typecheck', 'knip'])]);
+  await runSteps(['test:domain', 'test:server', 'test:app', 'test:e2e']);
+
+  if (failedSteps.length > 0) throw new ScriptError(`Failed: ${failedSteps.join(', ')}`);
+  console.log('All checks passed.');
+});
