@@ -50,7 +50,7 @@ export interface ActivityView {
   /** The commenter, or the most recent visible liker. */
   actor: MemberSummary;
   otherActorCount: number;
-  /** From the comment, or from the post for likes. */
+  /** From the comment, or from the post for likes. Empty for a post that has only photos. */
   excerpt: string;
   isUnread: boolean;
   createdAt: EpochMs;
@@ -94,10 +94,12 @@ export const wallContract = {
     output: declareOutput<Page<PostView>>(),
   },
   listSavedPosts: { input: pageRequestSchema, output: declareOutput<Page<PostView>>() },
+  /** `latestLiker` is never the caller, whose own like is `isLiked`. */
   getPost: {
     input: postTargetSchema,
     output: declareOutput<PostView & { latestLiker: MemberSummary | null }>(),
   },
+  /** A retry returns the stored post and its original award, whatever its input. */
   createPost: {
     input: postSchema,
     output: declareOutput<{ post: PostView; awardedPoints: number }>(),

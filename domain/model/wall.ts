@@ -1,3 +1,4 @@
+import type { CityLabel } from '../cities/types';
 import type { PostCategory } from '../vocabulary';
 import type { Timestamp } from './timestamp';
 
@@ -8,7 +9,7 @@ export interface PostDocument {
   category: PostCategory;
   text: string;
   imageKeys: string[];
-  cityId: string | null;
+  city: CityLabel | null;
   likeCount: number;
   commentCount: number;
   /** Incremented by every comment write, edits included, so that listeners refetch. */
