@@ -17,7 +17,8 @@ export interface CityColumns {
 }
 
 /** How a search key relates to the city that it finds. */
-export type KeyKind = 'name' | 'alias' | 'alternateName' | 'nameSuffix' | 'district' | 'area';
+export type KeyKind =
+  'name' | 'alias' | 'alternateName' | 'nameSuffix' | 'district' | 'region' | 'country';
 
 export interface PackedKeyTable {
   /** Newline-separated, in code unit order. */

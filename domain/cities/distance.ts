@@ -1,6 +1,8 @@
 import haversineDistance from 'haversine-distance';
 import type { Coordinates } from './types';
 
+/** Beyond this distance, a position is not part of a city of any size. */
+export const MAX_CITY_RADIUS_KM = 30;
 const UNWEIGHTED_POPULATION = 10_000;
 
 export function computeDistanceKm(from: Coordinates, to: Coordinates): number {

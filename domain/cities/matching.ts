@@ -18,10 +18,11 @@ const aliases = loadKeyTable('alias');
 
 /** The relevance of an exact match and of a prefix match in each table. */
 const SOURCES = [
-  { table: aliases, exact: 4, prefix: 0 },
+  { table: aliases, exact: 4, prefix: -1.5 },
+  { table: loadKeyTable('country'), exact: 2.5, prefix: -2 },
   { table: names, exact: 2, prefix: 0 },
   { table: loadKeyTable('alternateName'), exact: 0.5, prefix: -2 },
-  { table: loadKeyTable('area'), exact: 0.4, prefix: -2.5 },
+  { table: loadKeyTable('region'), exact: 0, prefix: -2.5 },
   { table: loadKeyTable('nameSuffix'), exact: 0, prefix: -1.5 },
   { table: loadKeyTable('district'), exact: -0.3, prefix: -3.5 },
 ];
@@ -33,7 +34,11 @@ const TYPO_CANDIDATE = /^[a-z]{4,}$/;
 // uFuzzy declares its modes as ambient const enums, which have no runtime value to import.
 const SINGLE_ERROR_MODE = 1;
 const STRICT_BOUNDARY_MODE = 2;
-const typoMatcher = new uFuzzy({ intraMode: SINGLE_ERROR_MODE, interLft: STRICT_BOUNDARY_MODE });
+export const TYPO_OPTIONS: uFuzzy.Options = {
+  intraMode: SINGLE_ERROR_MODE,
+  interLft: STRICT_BOUNDARY_MODE,
+};
+const typoMatcher = new uFuzzy(TYPO_OPTIONS);
 
 /** Matches the keys that equal or start with `key`. */
 export function matchPrefix(key: string): MatchGroup[] {

@@ -1,11 +1,9 @@
 import { cityIds, getCity, getCoordinates, getPopulation } from './cityList';
-import { computeDistanceKm, computeWeightedDistance } from './distance';
+import { computeDistanceKm, computeWeightedDistance, MAX_CITY_RADIUS_KM } from './distance';
 import type { City, Coordinates } from './types';
 
-const WEIGHTED_RADIUS_KM = 30;
-
 /**
- * Within `WEIGHTED_RADIUS_KM`, a large city outranks a closer suburb; otherwise the nearest city
+ * Within `MAX_CITY_RADIUS_KM`, a large city outranks a closer suburb; otherwise the nearest city
  * wins. Weighting only shortens a distance, so one comparison covers both cases.
  */
 export function findNearestCity(position: Coordinates): City {
@@ -14,7 +12,7 @@ export function findNearestCity(position: Coordinates): City {
   for (let cityIndex = 0; cityIndex < cityIds.length; cityIndex++) {
     const distanceKm = computeDistanceKm(position, getCoordinates(cityIndex));
     const distance =
-      distanceKm <= WEIGHTED_RADIUS_KM
+      distanceKm <= MAX_CITY_RADIUS_KM
         ? computeWeightedDistance(distanceKm, getPopulation(cityIndex))
         : distanceKm;
     if (distance < nearestDistance) {

@@ -1,0 +1,22 @@
+/** `Map.groupBy`, which Node 20 lacks. */
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function findMinimum<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): Item | undefined {
+  const values = items.map(getValue);
+  return items[values.indexOf(Math.min(...values))];
+}
