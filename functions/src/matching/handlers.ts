@@ -1,4 +1,6 @@
 import type { discoverContract } from '../../../domain/contract/discover';
 import type { Handlers } from '../core/handlers';
+import { getProfile } from './getProfile';
+import { searchMatches } from './searchMatches';
 
-export const discoverHandlers: Handlers<typeof discoverContract> = {};
+export const discoverHandlers: Handlers<typeof discoverContract> = { searchMatches, getProfile };

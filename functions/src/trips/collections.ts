@@ -1,6 +1,16 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Query } from 'firebase-admin/firestore';
 
+import type { Day } from '../../../domain/days';
 import type { TripDocument } from '../../../domain/model/trip';
 import { getCollection } from '../core/firestore';
 
 export const getTrips = (db: Firestore) => getCollection<TripDocument>(db, 'trips');
+
+/** Includes trips under way. Firestore's `in` operator requires 1 to 30 `userIds`. */
+export function queryUpcomingTrips(
+  db: Firestore,
+  userIds: string[],
+  today: Day,
+): Query<TripDocument> {
+  return getTrips(db).where('userId', 'in', userIds).where('endDate', '>=', today);
+}

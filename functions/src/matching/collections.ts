@@ -1,0 +1,32 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { ServerContext } from '../core/context';
+import { getCollection } from '../core/firestore';
+
+export type IndexContext = Pick<ServerContext, 'db' | 'now'>;
+
+/** `matchIndexPages/{cityId}_{pageNumber}`. `entries` must be exempt from Firestore's indexes. */
+export interface IndexPageDocument {
+  cityId: string;
+  /** Encoded entries by member id. Absent if the page was created by removing a pruned entry. */
+  entries?: Record<string, string>;
+  /** Only used to choose a page. It can be too high until the next prune recounts it. */
+  entryCount: number;
+}
+
+export interface Placement {
+  cityId: string;
+  pageId: string;
+  /** A copy of the encoded entry on that page. */
+  entry: string;
+}
+
+/** `matchIndexPlacements/{uid}`: where a member's entries are, so that no write reads a page. */
+interface PlacementsDocument {
+  placements: Placement[];
+}
+
+export const getIndexPages = (db: Firestore) =>
+  getCollection<IndexPageDocument>(db, 'matchIndexPages');
+export const getIndexPlacements = (db: Firestore) =>
+  getCollection<PlacementsDocument>(db, 'matchIndexPlacements');

@@ -1,0 +1,60 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { readDocument, readDocumentsById } from '../core/firestore';
+import { getUsers } from '../members/collections';
+import { buildEntries } from './buildEntries';
+import { getIndexPlacements, type IndexContext } from './collections';
+import { filterPages, type FilterResult, type PageEntry } from './filterPages';
+import { readIndexableTrips } from './syncMatchIndex';
+import { writeEntries } from './writeEntries';
+
+const USER_BATCH_SIZE = 20;
+
+/**
+ * Rewrites the index from `users` and `trips`. Each user has a transaction of their own, so it is
+ * safe to run while the app is in use, and safe to run again after an interruption.
+ */
+export async function rebuildMatchIndex(
+  server: IndexContext,
+): Promise<FilterResult & { userCount: number }> {
+  let userCount = 0;
+  for await (const userIds of listUserIdBatches(server.db)) {
+    await Promise.all(userIds.map((userId) => reindexUser(server, userId)));
+    userCount += userIds.length;
+  }
+
+  const { skippedPageIds } = await filterPages(server.db, (entries, pageId) =>
+    selectPlacedEntries(server.db, entries, pageId),
+  );
+  return { userCount, skippedPageIds };
+}
+
+async function* listUserIdBatches(db: Firestore): AsyncGenerator<string[]> {
+  const query = getUsers(db).select().limit(USER_BATCH_SIZE);
+  let batch = await query.get();
+  while (!batch.empty) {
+    yield batch.docs.map((user) => user.id);
+    batch = await query.startAfter(batch.docs.at(-1)).get();
+  }
+}
+
+function reindexUser(server: IndexContext, userId: string): Promise<void> {
+  return server.db.runTransaction(async (transaction) => {
+    const user = await readDocument(getUsers(server.db).doc(userId), transaction);
+    const trips = await readIndexableTrips(server, transaction, userId);
+    await writeEntries(server, transaction, userId, buildEntries(user, trips), { force: true });
+  });
+}
+
+/** Drops orphans: entries whose member has no placement on this page. */
+async function selectPlacedEntries(
+  db: Firestore,
+  entries: PageEntry[],
+  pageId: string,
+): Promise<PageEntry[]> {
+  const memberIds = entries.map(([memberId]) => memberId);
+  const documents = await readDocumentsById(getIndexPlacements(db), memberIds);
+  return entries.filter(([memberId]) =>
+    documents.get(memberId)?.placements.some((placement) => placement.pageId === pageId),
+  );
+}

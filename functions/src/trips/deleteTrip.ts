@@ -1,0 +1,18 @@
+import type { Output, ParsedInput } from '../../../domain/contract';
+import type { MemberContext } from '../core/context';
+import { syncMatchIndex } from '../matching/syncMatchIndex';
+import { getTrips } from './collections';
+import { readTripForUpdate } from './readTripForUpdate';
+
+export function deleteTrip(
+  context: MemberContext,
+  { tripId }: ParsedInput<'deleteTrip'>,
+): Promise<Output<'deleteTrip'>> {
+  return context.db.runTransaction(async (transaction) => {
+    const { author, savedTrip, otherTrips } = await readTripForUpdate(context, transaction, tripId);
+    if (!savedTrip) return;
+
+    await syncMatchIndex(context, transaction, author, otherTrips);
+    transaction.delete(getTrips(context.db).doc(tripId));
+  });
+}

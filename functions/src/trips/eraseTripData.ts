@@ -1,0 +1,12 @@
+import type { ServerContext } from '../core/context';
+import { writeEntries } from '../matching/writeEntries';
+import { getTrips } from './collections';
+
+/** Deletes the user's trips and match index entries. It is safe to run again after a failure. */
+export async function eraseTripData(server: ServerContext, userId: string): Promise<void> {
+  await server.db.runTransaction((transaction) =>
+    writeEntries(server, transaction, userId, new Map()),
+  );
+  const { docs } = await getTrips(server.db).where('userId', '==', userId).select().get();
+  await Promise.all(docs.map((trip) => trip.ref.delete()));
+}
