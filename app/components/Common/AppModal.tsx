@@ -38,7 +38,7 @@ export function AppModal({
       aria-label={label}
       visible={isVisible}
       animationType={animationType}
-      onRequestClose={onClose}
+      onRequestClose={() => onClose()}
       onDismiss={onDismissed}
     >
       <GestureHandlerRootView onAccessibilityEscape={onClose}>

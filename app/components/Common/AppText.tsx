@@ -33,6 +33,6 @@ export function AppText({
 
 const styles = StyleSheet.create({
   // Text in a row wraps or truncates instead of pushing its siblings off the screen.
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   bold: { fontWeight: '700' },
 });

@@ -1,17 +1,14 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 type FieldErrorProps = { message: string };
 
 export function FieldError({ message }: FieldErrorProps) {
-  // VoiceOver and TalkBack do not announce the `alert` role.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View style={styles.error}>

@@ -11,7 +11,7 @@ type IconDiscProps = {
   variant?: 'washed' | 'filled' | 'frosted';
 };
 
-const ICON_SIZE_RATIO = 0.53;
+const ICON_SIZE_RATIO = 0.55;
 
 export function IconDisc({
   icon,

@@ -13,6 +13,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, motion, radii, shadows, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { AppText } from './AppText';
 
 type PointsCapsuleProps = { amount: number; reason: string; onFinished: () => void };
@@ -35,6 +36,9 @@ export function PointsCapsule({ amount, reason, onFinished }: PointsCapsuleProps
   const elapsed = useSharedValue(0);
   const notifyFinished = useEffectEvent(onFinished);
 
+  const amountText = t('common.pointsEarned', { amount });
+  useAnnouncement(t('common.labelWithValue', { label: reason, value: amountText }));
+
   useEffect(() => {
     elapsed.set(withTiming(DURATION, TIMING));
     const timer = setTimeout(() => notifyFinished(), DURATION);
@@ -52,14 +56,9 @@ export function PointsCapsule({ amount, reason, onFinished }: PointsCapsuleProps
   }));
 
   return (
-    <Animated.View
-      accessible
-      role="status"
-      aria-live="polite"
-      style={[styles.capsule, { bottom }, animatedStyle]}
-    >
+    <Animated.View accessible role="status" style={[styles.capsule, { bottom }, animatedStyle]}>
       <AppText variant="sheetTitle" color="gold">
-        {t('common.pointsEarned', { amount })}
+        {amountText}
       </AppText>
       <AppText variant="detail" color="onColor" align="center">
         {reason}

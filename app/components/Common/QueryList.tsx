@@ -80,6 +80,7 @@ export function QueryList<Item>({
       // FlashList's default anchoring would leave a newly prepended item above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       contentContainerStyle={{ padding: spacing.page, paddingBottom: insets.bottom + spacing.md }}
     />
   );

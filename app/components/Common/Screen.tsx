@@ -34,8 +34,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={!!footer}
-      // The keyboard covers the bottom inset that the footer already pads.
+      // The keyboard covers the bottom inset that the footer or the content already pads.
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
     >

@@ -18,6 +18,7 @@ export function ScrollBody({ contentContainerStyle, ...scrollViewProps }: Scroll
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       {...scrollViewProps}
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
     />

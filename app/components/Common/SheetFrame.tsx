@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -33,7 +33,12 @@ export function SheetFrame({ isOpen, title, tall, onClose, onExited, children }:
       style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, animation.scrimStyle]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+        {/* Not a Pressable, which would receive the initial focus of the dialog. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+          style={styles.scrim}
+        />
       </Animated.View>
       <Animated.View
         onLayout={animation.measureSheet}
@@ -45,6 +50,7 @@ export function SheetFrame({ isOpen, title, tall, onClose, onExited, children }:
             <View style={styles.header}>
               <AppText
                 role="heading"
+                aria-level={1}
                 variant="sheetTitle"
                 color="heading"
                 numberOfLines={3}

@@ -1,10 +1,15 @@
 import { StyleSheet } from 'react-native';
+import { FadeInUp, FadeOutUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
 import { colors, radii, shadows, sizes, spacing, typography } from '../../constants/theme';
 import { useIsTopToastHost } from '../../hooks/common/useIsTopToastHost';
 import { Icon } from './Icon';
 
+// Clears the top bar, so that its buttons stay reachable.
+const TOP_OFFSET = 76;
+const ANIMATION = { enter: FadeInUp, exit: FadeOutUp };
 const ICONS = {
   info: <Icon name="information-circle" color="onColor" />,
   error: <Icon name="alert-circle" color="gold" />,
@@ -12,6 +17,7 @@ const ICONS = {
 
 /** Mounted at the root and in each modal, since a modal covers the root. Only the top one renders. */
 export function ToastHost() {
+  const insets = useSafeAreaInsets();
   const isTopHost = useIsTopToastHost();
   if (!isTopHost) return null;
 
@@ -19,7 +25,8 @@ export function ToastHost() {
     <Toaster
       // The keyboard, the tab bar and pinned footers occupy the bottom edge.
       position="top-center"
-      visibleToasts={2}
+      offset={insets.top + TOP_OFFSET}
+      animation={ANIMATION}
       icons={ICONS}
       toastOptions={{
         style: styles.toast,
@@ -28,8 +35,6 @@ export function ToastHost() {
         textContainerStyle: styles.text,
         titleStyle: styles.title,
         buttonsStyle: styles.buttons,
-        actionButtonStyle: styles.action,
-        actionButtonTextStyle: styles.actionLabel,
       }}
     />
   );
@@ -47,12 +52,4 @@ const styles = StyleSheet.create({
   text: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 40 },
   title: { ...typography.label, flex: 1, color: colors.onColor },
   buttons: { marginTop: 0 },
-  action: {
-    justifyContent: 'center',
-    minHeight: sizes.touchTarget,
-    borderWidth: 0,
-    borderRadius: radii.control,
-    backgroundColor: colors.frostFaint,
-  },
-  actionLabel: { ...typography.label, color: colors.gold },
 });

@@ -35,6 +35,7 @@ export function TopBar({ title, subtitle, icon, center, onBack, onClose, actions
               {icon && <Icon name={icon} size={sizes.icon.tab} color="brand" />}
               <AppText
                 role="heading"
+                aria-level={1}
                 variant="screenTitle"
                 color="brand"
                 numberOfLines={2}
