@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import * as logger from 'firebase-functions/logger';
+import { error as logError } from 'firebase-functions/logger';
 
 import type { Output, ParsedInput } from '../../../domain/contract';
 import { OperationError } from '../../../domain/errors';
@@ -30,7 +30,7 @@ export async function requestCode(
   try {
     await sendCodeMail(server, email, code);
   } catch (error) {
-    logger.error('Failed to send a sign-in mail', error);
+    logError('Failed to send a sign-in mail', error);
     await rollBackCode(server, email, hash, previousRecord);
     throw new OperationError('mailFailed');
   }
