@@ -27,7 +27,8 @@ export const getSavedPosts = (db: Firestore, userId: string) =>
 export const getLikes = (db: Firestore, postId: string) =>
   getCollection<LikeDocument>(getPosts(db).doc(postId), 'likes');
 
-export const getAllLikes = (db: Firestore) => db.collectionGroup('likes') as Query<LikeDocument>;
+export const getAllLikes = (db: Firestore) =>
+  db.collectionGroup('likes') as Query<LikeDocument, LikeDocument>;
 
 export const getLikeHistory = (db: Firestore, userId: string) =>
   getCollection<LikeHistoryDocument>(getUsers(db).doc(userId), 'likeHistory');
@@ -36,7 +37,7 @@ export const getComments = (db: Firestore, postId: string) =>
   getCollection<CommentDocument>(getPosts(db).doc(postId), 'comments');
 
 export const getAllComments = (db: Firestore) =>
-  db.collectionGroup('comments') as Query<CommentDocument>;
+  db.collectionGroup('comments') as Query<CommentDocument, CommentDocument>;
 
 export const getCommentReference = (db: Firestore, { postId, commentId }: CommentTarget) =>
   getComments(db, postId).doc(commentId);
