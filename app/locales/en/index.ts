@@ -3,8 +3,10 @@ import chat from './chat.json';
 import cities from './cities.json';
 import common from './common.json';
 import connections from './connections.json';
+import dates from './dates.json';
 import discover from './discover.json';
 import errors from './errors.json';
+import languages from './languages.json';
 import navigation from './navigation.json';
 import photos from './photos.json';
 import points from './points.json';
@@ -25,8 +27,10 @@ export const en = {
   cities,
   common,
   connections,
+  dates,
   discover,
   errors,
+  languages,
   navigation,
   photos,
   points,

@@ -1,0 +1,3 @@
+export function PointsAwardHost() {
+  return null;
+}

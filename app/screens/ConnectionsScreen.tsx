@@ -1,0 +1,5 @@
+import { Screen } from '../components/Common/Screen';
+
+export function ConnectionsScreen() {
+  return <Screen title="Connections">{null}</Screen>;
+}

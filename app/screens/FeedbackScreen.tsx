@@ -1,0 +1,5 @@
+import { Screen } from '../components/Common/Screen';
+
+export function FeedbackScreen() {
+  return <Screen title="Feedback">{null}</Screen>;
+}

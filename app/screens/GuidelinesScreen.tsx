@@ -1,0 +1,5 @@
+import { Screen } from '../components/Common/Screen';
+
+export function GuidelinesScreen() {
+  return <Screen title="Guidelines">{null}</Screen>;
+}

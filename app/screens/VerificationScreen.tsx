@@ -1,0 +1,5 @@
+import { Screen } from '../components/Common/Screen';
+
+export function VerificationScreen() {
+  return <Screen title="Verification">{null}</Screen>;
+}
