@@ -32,8 +32,8 @@ export interface UserDocument {
   status: AccountStatus;
   /** Null until the first submission. */
   profile: Profile | null;
-  /** The folded display name, for the admins' prefix search. */
-  searchName: string;
+  /** Derived from the name and the address, for the admins' search. */
+  searchTerms: string[];
   verification: VerificationStatus;
   referralCode: string;
   referredBy: string | null;

@@ -2,13 +2,13 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { OperationError } from '../../../domain/errors';
 import type { UserDocument } from '../../../domain/model/user';
-import { foldForSearch } from '../../../domain/text';
 import type { ServerContext } from '../core/context';
 import { readDocument } from '../core/firestore';
 import { syncMatchIndex } from '../matching/syncMatchIndex';
 import { getUsers } from './collections';
+import { buildSearchTerms } from './searchTerms';
 
-export type UserChanges = Partial<Omit<UserDocument, 'id' | 'revision' | 'searchName'>>;
+export type UserChanges = Partial<Omit<UserDocument, 'id' | 'revision' | 'searchTerms'>>;
 
 /** Throws `notAvailable` if the user is missing or deleted. */
 export async function requireUser(
@@ -35,7 +35,7 @@ export async function updateUser(
   const updatedUser = {
     ...changedUser,
     revision: user.revision + 1,
-    searchName: foldForSearch(changedUser.profile?.displayName ?? ''),
+    searchTerms: buildSearchTerms(changedUser),
   };
   await syncMatchIndex(server, transaction, updatedUser);
   transaction.set(getUsers(server.db).doc(user.id), updatedUser);
