@@ -17,12 +17,12 @@ export async function createRulesEnvironment() {
   afterAll(() => environment.cleanup());
 
   /** Writes `{ [path]: data }` with the rules disabled. */
-  function seedDocuments(documentsByPath) {
+  function seedDocuments(documentsByPath, setOptions = {}) {
     return environment.withSecurityRulesDisabled(async (context) => {
       const db = context.firestore();
       const batch = writeBatch(db);
       for (const path of Object.keys(documentsByPath)) {
-        batch.set(doc(db, path), documentsByPath[path]);
+        batch.set(doc(db, path), documentsByPath[path], setOptions);
       }
       await batch.commit();
     });
@@ -35,9 +35,14 @@ export async function createRulesEnvironment() {
     return { id, db: environment.authenticatedContext(id, { role: roleClaim }).firestore() };
   }
 
+  function createClientWithoutAccount() {
+    const id = randomUUID();
+    return { id, db: environment.authenticatedContext(id).firestore() };
+  }
+
   function createSignedOutClient() {
     return { id: 'signed-out', db: environment.unauthenticatedContext().firestore() };
   }
 
-  return { seedDocuments, createClient, createSignedOutClient };
+  return { seedDocuments, createClient, createClientWithoutAccount, createSignedOutClient };
 }
