@@ -39,7 +39,7 @@ export interface IdCheckView {
 }
 
 export type ReportStatus = 'open' | 'actioned' | 'dismissed';
-export type ContentState = 'visible' | 'deletedByAuthor' | 'removedByAdmin';
+export type ContentState = 'unchanged' | 'changed' | 'deletedByAuthor' | 'removedByAdmin';
 
 /** A copy of the content at the time of the report. For a member, their bio and photos. */
 export interface ReportEvidence {

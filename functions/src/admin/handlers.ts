@@ -4,6 +4,7 @@ import { createAuditedHandler, type AuditedHandler } from './auditedHandler';
 import { planFeedbackClosure } from './feedbackDecision';
 import { planIdCheckDecision } from './idCheckDecision';
 import { listAdminActions } from './listAdminActions';
+import { listReports } from './listReports';
 import {
   planApproval,
   planCorrection,
@@ -13,6 +14,7 @@ import {
 } from './memberDecisions';
 import { getMember, searchMembers } from './memberLookup';
 import { getQueueCounts, listIdChecks, listOpenFeedback, listPendingProfiles } from './queues';
+import { planReportResolution } from './reportDecision';
 
 /** Every operation that is not named as a query compiles only with an audited handler. */
 type AdminHandlers = {
@@ -25,6 +27,7 @@ export const adminHandlers: AdminHandlers = {
   getQueueCounts,
   listPendingProfiles,
   listIdChecks,
+  listReports,
   listOpenFeedback,
   listAdminActions,
   searchMembers,
@@ -32,6 +35,7 @@ export const adminHandlers: AdminHandlers = {
   approveProfile: createAuditedHandler('approveProfile', planApproval),
   rejectProfile: createAuditedHandler('rejectProfile', planRejection),
   decideIdCheck: createAuditedHandler('decideIdCheck', planIdCheckDecision),
+  resolveReport: createAuditedHandler('resolveReport', planReportResolution),
   closeFeedback: createAuditedHandler('closeFeedback', planFeedbackClosure),
   suspendMember: createAuditedHandler('suspendMember', planSuspension),
   restoreMember: createAuditedHandler('restoreMember', planRestoration),

@@ -2,10 +2,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ParsedInput } from '../../../domain/contract';
 import type { AdminActionName } from '../../../domain/contract/admin';
-import { computeAge } from '../../../domain/days';
 import { OperationError } from '../../../domain/errors';
-import { MAX_AGE, MIN_AGE } from '../../../domain/limits';
 import type { UserDocument } from '../../../domain/model/user';
+import { validateBirthDate } from '../../../domain/profileRules';
 import type { MemberContext } from '../core/context';
 import { getDayInTimeZone } from '../core/time';
 import { requireUser, updateUser } from '../members/updateUser';
@@ -87,9 +86,8 @@ export async function planCorrection(
   const { birthDate, gender } = input;
   const user = await requireUser(context, transaction, input.memberId);
   if (!user.profile) throw new OperationError('notAvailable');
-  const age = computeAge(birthDate, getDayInTimeZone(context.now, user.timeZone));
-  if (age < MIN_AGE) throw new OperationError('underage', { field: 'birthDate', limit: MIN_AGE });
-  if (age > MAX_AGE) throw new OperationError('invalidDate', { field: 'birthDate' });
+  const issue = validateBirthDate(birthDate, getDayInTimeZone(context.now, user.timeZone));
+  if (issue) throw new OperationError(issue.reason, { ...issue, field: 'birthDate' });
 
   const profile = { ...user.profile, birthDate, gender };
   return {

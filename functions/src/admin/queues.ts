@@ -5,7 +5,7 @@ import type { MemberContext } from '../core/context';
 import { countDocuments } from '../core/firestore';
 import { readPage } from '../core/paging';
 import { getUsers } from '../members/collections';
-import { getFeedback, getIdChecks, getReports } from '../safety/collections';
+import { getFeedback, getIdChecks, queryOpenReports } from '../safety/collections';
 import { toFeedbackView } from '../safety/feedback';
 import { joinMembers, toAdminMemberViews } from './adminViews';
 
@@ -14,7 +14,6 @@ const queryPendingProfiles = (db: Firestore) =>
   getUsers(db).where('status', '==', 'pending').where('submittedAt', '>', Timestamp.fromMillis(0));
 const queryPendingIdChecks = (db: Firestore) => getIdChecks(db).where('status', '==', 'pending');
 const queryOpenFeedback = (db: Firestore) => getFeedback(db).where('status', '==', 'open');
-export const queryOpenReports = (db: Firestore) => getReports(db).where('status', '==', 'open');
 
 export async function getQueueCounts({
   db,

@@ -13,12 +13,13 @@ import { getAdminActions } from './collections';
  * a suspended account.
  */
 export async function setAdminRole(
-  server: ServerContext,
+  server: Pick<ServerContext, 'db' | 'auth' | 'now'>,
   email: string,
   isAdmin: boolean,
 ): Promise<boolean> {
   const { db, auth, now } = server;
   const role = isAdmin ? 'admin' : 'member';
+  // A query instead of the hashed pointer, so that the operator needs none of the server's secrets.
   const accounts = getUsers(db).where('email', '==', parseInput(emailSchema, email));
 
   const previousUser = await db.runTransaction(async (transaction) => {

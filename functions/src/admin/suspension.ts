@@ -1,6 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { UserDocument } from '../../../domain/model/user';
+import { recordMailboxSuspension } from '../accounts/mailboxes';
+import { syncPairsOfMember } from '../connections/syncPairsOfMember';
 import type { ServerContext } from '../core/context';
 import { readDocument } from '../core/firestore';
 import { updateUser } from '../members/updateUser';
@@ -17,8 +19,10 @@ export function createSuspensionEffects(
     async apply() {
       await updateUser(server, transaction, user, { status: 'suspended' });
       transaction.set(getSuspensions(server.db).doc(user.id), { previousStatus: user.status });
+      recordMailboxSuspension(server, transaction, user.email, true);
     },
     notify: () => sendNotice(server, user, 'suspended'),
+    reconcile: () => syncPairsOfMember(server, user.id),
   };
 }
 
@@ -34,7 +38,9 @@ export function createRestorationEffects(
       const status = (await readDocument(reference, transaction))?.previousStatus ?? 'pending';
       await updateUser(server, transaction, user, { status });
       transaction.delete(reference);
+      recordMailboxSuspension(server, transaction, user.email, false);
     },
     notify: () => sendNotice(server, user, 'restored'),
+    reconcile: () => syncPairsOfMember(server, user.id),
   };
 }

@@ -5,13 +5,17 @@ import type { FeedbackView, ReportTarget } from '../../../domain/contract/safety
 import type { ReportReason } from '../../../domain/vocabulary';
 import { getCollection } from '../core/firestore';
 
+export type StoredReportTarget =
+  | Exclude<ReportTarget, { type: 'message' }>
+  | { type: 'message'; conversationId: string; messageId: string };
+
 /** `reports/{reportId}` */
 export interface ReportDocument {
   id: string;
   /** Null after the reporter's account is erased. */
   reporterId: string | null;
   reportedId: string;
-  target: ReportTarget;
+  target: StoredReportTarget;
   reason: ReportReason;
   note: string;
   evidence: ReportEvidence;
@@ -46,3 +50,5 @@ export interface FeedbackDocument extends Omit<FeedbackView, 'createdAt'> {
 export const getReports = (db: Firestore) => getCollection<ReportDocument>(db, 'reports');
 export const getIdChecks = (db: Firestore) => getCollection<IdCheckDocument>(db, 'idChecks');
 export const getFeedback = (db: Firestore) => getCollection<FeedbackDocument>(db, 'feedback');
+
+export const queryOpenReports = (db: Firestore) => getReports(db).where('status', '==', 'open');

@@ -1,0 +1,41 @@
+import { FirebaseAuthError } from 'firebase-admin/auth';
+import { error as logError } from 'firebase-functions/logger';
+
+import { syncPairsOfMember } from '../connections/syncPairsOfMember';
+import type { AccountContext, ServerContext } from '../core/context';
+import { deleteDocuments, processAll } from '../jobs/tasks';
+import { requireUser, updateUser } from '../members/updateUser';
+import { deleteDevicesOfMember } from '../push/devices';
+import { getFeedback, getIdChecks } from './collections';
+
+/** Hides the account at once. The daily job erases its data. */
+export async function deleteAccount(context: AccountContext): Promise<void> {
+  const { db, caller, now } = context;
+  await db.runTransaction(async (transaction) => {
+    const user = await requireUser(context, transaction, caller.id);
+    await updateUser(context, transaction, user, { status: 'deleted', deletedAt: now });
+  });
+
+  // A deleted caller cannot retry, so a failure is left to the daily job, which repeats this step.
+  await disconnectAccount(context, caller.id).catch((error: unknown) => {
+    logError(`Disconnecting deleted user ${caller.id} failed`, error);
+  });
+}
+
+/** Ends a deleted user's sessions, pushes and connections, and their items in the admin queues. */
+export function disconnectAccount(server: ServerContext, userId: string): Promise<void> {
+  const { db, auth } = server;
+  const steps = [
+    () => auth.revokeRefreshTokens(userId).catch(ignoreMissingAuthRecord),
+    () => deleteDevicesOfMember(server, userId),
+    () => syncPairsOfMember(server, userId),
+    () => deleteDocuments(getIdChecks(db).where('userId', '==', userId)),
+    () => deleteDocuments(getFeedback(db).where('userId', '==', userId)),
+  ];
+  return processAll(steps, (runStep) => runStep());
+}
+
+/** A client can delete its own Auth record, and so can an interrupted erasure. */
+export function ignoreMissingAuthRecord(error: unknown): void {
+  if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) throw error;
+}
