@@ -29,6 +29,8 @@ export interface BlockedMemberView {
   blockedAt: EpochMs;
 }
 
+export const requestFieldsSchema = z.object({ note: createTextSchema(TEXT_LIMITS.requestNote) });
+
 const deviceTokenSchema = z.string().regex(/^[\x21-\x7e]{1,1024}$/);
 
 export const connectionsContract = {
@@ -36,7 +38,7 @@ export const connectionsContract = {
     input: z.object({
       memberId: idSchema,
       action: z.enum(CONNECTION_ACTIONS),
-      note: makeOptional(createTextSchema(TEXT_LIMITS.requestNote)),
+      note: makeOptional(requestFieldsSchema.shape.note),
     }),
     output: declareOutput(),
   },

@@ -30,7 +30,7 @@ test('a request pushes the name of the requester, without the note', async () =>
       kind: 'request',
       title: 'Alex',
       body: 'Would like to connect with you',
-      path: 'connections?list=incoming',
+      path: 'connections/incoming',
     },
   ]);
 });

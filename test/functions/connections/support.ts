@@ -37,8 +37,3 @@ export function readConnection(server, first, second) {
 export function readConversation(server, first, second) {
   return readDocument(getConversations(server.db).doc(buildPairId(first.id, second.id)));
 }
-
-export async function listMemberIds(viewer, list) {
-  const { items } = await viewer.call('listConnections', { list });
-  return items.map(({ member }) => member.id);
-}
