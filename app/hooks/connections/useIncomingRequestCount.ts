@@ -1,3 +1,5 @@
+import { useConnectionMemberIds } from './useConnectionMemberIds';
+
 export function useIncomingRequestCount(): number {
-  return 0;
+  return useConnectionMemberIds('incoming').length;
 }
