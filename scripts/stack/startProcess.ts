@@ -38,11 +38,12 @@ export async function startProcess(options: ProcessOptions): Promise<void> {
   let recentLines: string[] = [];
   const exit = new Promise((resolve) => child.once('exit', resolve).once('error', resolve));
   const readiness = new Promise<void>((resolve, reject) => {
-    const handleLine = (line: string) => {
+    const handleLine = (rawLine: string) => {
+      const line = stripVTControlCharacters(rawLine);
       recentLines = [...recentLines, line].slice(-RECENT_LINE_COUNT);
       if (isReady) {
         options.onOutput?.(line);
-      } else if (options.readyPattern.test(stripVTControlCharacters(line))) {
+      } else if (options.readyPattern.test(line)) {
         isReady = true;
         resolve();
       }

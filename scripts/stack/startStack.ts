@@ -18,11 +18,11 @@ interface StackOptions {
   watch?: boolean;
 }
 
-const ROUTINE_EMULATOR_OUTPUT =
-  /^\s*$|[│┌├└]|Beginning execution|Finished "|request verification|Emulator Hub|reserved ports|Issues\?|Stopping |SIGTERM|Shutting down|[Ee]xport|running emulator hub/;
+// The CLI prefixes a function's own log lines with ">" and its warnings with "⚠".
+const FUNCTION_LOG_LINE = /^(>|⚠\s+functions|\s+at )/;
 
 function printFunctionLog(line: string): void {
-  if (!ROUTINE_EMULATOR_OUTPUT.test(line)) console.log(line);
+  if (FUNCTION_LOG_LINE.test(line) && !line.includes('"severity":"DEBUG"')) console.log(line);
 }
 
 async function buildDevFunctions(watch: boolean): Promise<void> {

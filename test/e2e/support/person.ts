@@ -18,8 +18,15 @@ export type Person = Awaited<ReturnType<typeof createPerson>>;
 const OFFLINE_ERRORS =
   /^Failed to load resource: net::ERR_|^WebSocket connection to .* failed|Could not reach Cloud Firestore backend/;
 
-function getDefaultPermissions({ geolocation }: DeviceOptions) {
-  return ['camera', 'clipboard-read', 'clipboard-write', ...(geolocation ? ['geolocation'] : [])];
+function getPermissions({ geolocation, permissions = ['camera'] }: DeviceOptions) {
+  return [
+    ...permissions,
+    ...(geolocation ? ['geolocation'] : []),
+    'clipboard-read',
+    'clipboard-write',
+    // A page that was reloaded offline needs this to reach the loopback backend again.
+    'local-network-access',
+  ];
 }
 
 /** One person's device: a browser context with its own storage, network and push token. */
@@ -30,8 +37,8 @@ export async function createPerson(browser: Browser, options: DeviceOptions, cus
     ...(customToken ? [await createStoredSession(customToken)] : []),
   ];
   const context = await browser.newContext({
-    permissions: getDefaultPermissions(options),
     ...options,
+    permissions: getPermissions(options),
     storageState: { cookies: [], origins: [{ origin: getStackUrl('app'), localStorage }] },
   });
   const errorLog = createErrorLog(context);

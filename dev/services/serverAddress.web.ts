@@ -1,0 +1,3 @@
+export function getServerAddress(): string {
+  return window.location.host;
+}
