@@ -1,4 +1,4 @@
-import type { Firestore, Query } from 'firebase-admin/firestore';
+import type { CollectionGroup, DocumentData, Firestore } from 'firebase-admin/firestore';
 
 import type {
   ActivitySignalDocument,
@@ -27,17 +27,19 @@ export const getSavedPosts = (db: Firestore, userId: string) =>
 export const getLikes = (db: Firestore, postId: string) =>
   getCollection<LikeDocument>(getPosts(db).doc(postId), 'likes');
 
-export const getAllLikes = (db: Firestore) =>
-  db.collectionGroup('likes') as Query<LikeDocument, LikeDocument>;
+export const getAllLikes = (db: Firestore) => getCollectionGroup<LikeDocument>(db, 'likes');
 
 export const getLikeHistory = (db: Firestore, userId: string) =>
   getCollection<LikeHistoryDocument>(getUsers(db).doc(userId), 'likeHistory');
+
+export const getAllLikeHistory = (db: Firestore) =>
+  getCollectionGroup<LikeHistoryDocument>(db, 'likeHistory');
 
 export const getComments = (db: Firestore, postId: string) =>
   getCollection<CommentDocument>(getPosts(db).doc(postId), 'comments');
 
 export const getAllComments = (db: Firestore) =>
-  db.collectionGroup('comments') as Query<CommentDocument, CommentDocument>;
+  getCollectionGroup<CommentDocument>(db, 'comments');
 
 export const getCommentReference = (db: Firestore, { postId, commentId }: CommentTarget) =>
   getComments(db, postId).doc(commentId);
@@ -52,3 +54,7 @@ export const getActivity = (db: Firestore) => getCollection<ActivityDocument>(db
 
 export const getActivitySignals = (db: Firestore) =>
   getCollection<ActivitySignalDocument>(db, 'activitySignals');
+
+function getCollectionGroup<Document extends DocumentData>(db: Firestore, name: string) {
+  return db.collectionGroup(name) as CollectionGroup<Document, Document>;
+}

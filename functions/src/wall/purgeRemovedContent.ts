@@ -7,6 +7,7 @@ import { queueMediaRemoval } from '../core/media';
 import { addDaysToTimestamp } from '../core/time';
 import {
   getActivity,
+  getAllLikeHistory,
   getComments,
   getLikes,
   getRemovedComments,
@@ -40,6 +41,7 @@ async function purgePost(server: ServerContext, postId: string): Promise<void> {
   const { db } = server;
   await deleteMatches(getComments(db, postId));
   await deleteMatches(getLikes(db, postId));
+  await deleteMatches(getAllLikeHistory(db).where('postId', '==', postId));
   await deleteMatches(getActivity(db).where('postId', '==', postId));
 
   const reference = getRemovedPosts(db).doc(postId);

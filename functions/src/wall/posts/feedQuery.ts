@@ -6,7 +6,7 @@ import type { PostDocument } from '../../../../domain/model/wall';
 import type { MemberContext } from '../../core/context';
 import { readQuery } from '../../core/firestore';
 import { getCallerToday } from '../../core/time';
-import { getTrips } from '../../trips/collections';
+import { queryUpcomingTrips } from '../../trips/collections';
 import { getPosts } from '../collections';
 
 export async function buildFeedQuery(
@@ -26,10 +26,7 @@ export async function buildFeedQuery(
 async function readOwnCityIds(context: MemberContext): Promise<string[]> {
   const { db, caller } = context;
   const trips = await readQuery(
-    getTrips(db)
-      .where('userId', '==', caller.id)
-      .where('endDate', '>=', getCallerToday(context))
-      .limit(COUNT_LIMITS.upcomingTrips),
+    queryUpcomingTrips(db, [caller.id], getCallerToday(context)).limit(COUNT_LIMITS.upcomingTrips),
   );
   return [...new Set([caller.profile.homeCity.id, ...trips.map((trip) => trip.cityId)])];
 }
