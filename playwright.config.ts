@@ -37,7 +37,7 @@ export default defineConfig({
   webServer: usesDevStack
     ? undefined
     : {
-        command: 'node --import tsx scripts/browserTestStack.ts',
+        command: 'exec node --import tsx scripts/browserTestStack.ts',
         url: getStackUrl('app'),
         timeout: 600_000,
         stdout: 'pipe',
