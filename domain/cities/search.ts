@@ -7,25 +7,30 @@ import type { City } from './types';
 
 /** Longer than any city's name with its region and country. */
 const MAX_QUERY_LENGTH = 200;
-/** With this many prefix matches, the query is taken to be unfinished rather than misspelled. */
-const SUFFICIENT_CITY_COUNT = 5;
+/** A prefix with this many matches, or of this length, is an unfinished name and not a typo. */
+const CONCLUSIVE_MATCH_COUNT = 5;
+const CONCLUSIVE_PREFIX_LENGTH = 7;
 
 function hasCities(group: MatchGroup): boolean {
   return group.cityIndexes.length > 0;
 }
 
-function matchWords(words: string[], matchName: (key: string) => MatchGroup[]): MatchGroup[] {
-  return [...buildKeys(words).flatMap(matchName), ...matchQualified(words, matchName)].filter(
-    hasCities,
+function isConclusive(groups: MatchGroup[], words: string[]): boolean {
+  if (groups.length === 0) return false;
+  return (
+    words.join('').length >= CONCLUSIVE_PREFIX_LENGTH ||
+    groups.some((group) => group.isExact || group.cityIndexes.length >= CONCLUSIVE_MATCH_COUNT)
   );
 }
 
 function matchPrefixOrTypo(words: string[]): MatchGroup[] {
-  const groups = matchWords(words, matchPrefix);
-  const mayBeMisspelled =
-    !groups.some((group) => group.isExact) &&
-    new Set(groups.flatMap((group) => group.cityIndexes)).size < SUFFICIENT_CITY_COUNT;
-  return mayBeMisspelled ? [...groups, ...matchWords(words, matchTypo)] : groups;
+  const keys = buildKeys(words);
+  const prefixGroups = [...keys.flatMap(matchPrefix), ...matchQualified(words, matchPrefix)].filter(
+    hasCities,
+  );
+  if (isConclusive(prefixGroups, words)) return prefixGroups;
+  const groups = [...prefixGroups, ...keys.flatMap(matchTypo)];
+  return groups.length > 0 ? groups : matchQualified(words, matchTypo).filter(hasCities);
 }
 
 /** Matches the longest whole name that `words` start with, as in "oia santorini". */
