@@ -1,10 +1,18 @@
 import type { ServerContext } from '../../functions/src/core/context';
-import { createMember } from './factories';
+import { findOrCreateAccount } from '../../functions/src/accounts/findOrCreateAccount';
+import { createCommunity, getSeedEmail, type PutMedia } from './community';
+import { seedProfiles } from './profiles';
+import { seedTrips } from './trips';
 
+/** Fills an empty project through the server's own operations, so counts and ledgers are true. */
 export async function seedCommunity(
   server: ServerContext,
-  _putMedia: (key: string, jpeg: Buffer) => Promise<void>,
+  putMedia: PutMedia,
 ): Promise<{ referralCode: string }> {
-  const { user } = await createMember(server, { email: 'alex@wayfellow.test' });
-  return { referralCode: user.referralCode };
+  const community = await createCommunity(server, putMedia);
+  await seedProfiles(community);
+  await seedTrips(community);
+
+  const { referralCode } = await findOrCreateAccount(server, getSeedEmail('maya'));
+  return { referralCode };
 }
