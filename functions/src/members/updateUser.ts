@@ -26,7 +26,7 @@ export async function requireUser(
  * after the transaction's other reads and before its other writes.
  */
 export async function updateUser(
-  server: ServerContext,
+  server: Pick<ServerContext, 'db' | 'now'>,
   transaction: Transaction,
   user: UserDocument,
   changes: UserChanges,
