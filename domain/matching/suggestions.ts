@@ -11,7 +11,11 @@ import type { Candidate, Search, Stay } from './types';
 
 /** Returns the range that `nearbyDatesCount` counts, within `today` and `MAX_RANGE_DAYS`. */
 export function widenRange({ startDate, endDate }: DayRange, today: Day): DayRange {
-  const firstDay = Math.max(toDayNumber(startDate) - NEARBY_DATES_MARGIN_DAYS, toDayNumber(today));
+  const firstDay = Math.max(
+    toDayNumber(startDate) - NEARBY_DATES_MARGIN_DAYS,
+    toDayNumber(endDate) - MAX_RANGE_DAYS + 1,
+    toDayNumber(today),
+  );
   const lastDay = Math.min(
     toDayNumber(endDate) + NEARBY_DATES_MARGIN_DAYS,
     firstDay + MAX_RANGE_DAYS - 1,

@@ -20,7 +20,7 @@ export async function searchMatches(
   const search = await resolveSearch(context, input);
   const [candidates, route] = await Promise.all([
     // The suggestions for an empty result also need the travelers on nearby dates.
-    readCandidates(context.db, [...search.stays, ...widenStays(search)]),
+    readCandidates(context.db, widenStays(search)),
     // The route scope shows every shared city as an overlap, so it has no "also on your route".
     input.scope.kind === 'route' ? [] : readCallerRoute(context),
   ]);

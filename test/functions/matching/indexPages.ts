@@ -1,0 +1,13 @@
+import { buildPageId } from '../../../functions/src/matching/choosePage';
+import { getIndexPages } from '../../../functions/src/matching/collections';
+import { CITY_IDS } from '../support/testServer';
+
+export function getLisbonPage(server, pageNumber) {
+  return getIndexPages(server.db).doc(buildPageId(CITY_IDS.lisbon, pageNumber));
+}
+
+/** Returns the sorted member ids on one of Lisbon's pages. */
+export async function readPageMemberIds(server, pageNumber) {
+  const page = await getLisbonPage(server, pageNumber).get();
+  return Object.keys(page.get('entries') ?? {}).sort();
+}
