@@ -5,7 +5,7 @@ import { getUsers } from '../members/collections';
 import { buildEntries } from './buildEntries';
 import { getIndexPlacements, type IndexContext } from './collections';
 import { filterPages, type FilterResult, type PageEntry } from './filterPages';
-import { readIndexableTrips } from './syncMatchIndex';
+import { readIndexState } from './readIndexState';
 import { writeEntries } from './writeEntries';
 
 const USER_BATCH_SIZE = 20;
@@ -41,8 +41,10 @@ async function* listUserIdBatches(db: Firestore): AsyncGenerator<string[]> {
 function reindexUser(server: IndexContext, userId: string): Promise<void> {
   return server.db.runTransaction(async (transaction) => {
     const user = await readDocument(getUsers(server.db).doc(userId), transaction);
-    const trips = await readIndexableTrips(server, transaction, userId);
-    await writeEntries(server, transaction, userId, buildEntries(user, trips), { force: true });
+    const { savedPlacements, trips } = await readIndexState(server, transaction, userId);
+    const entries = buildEntries(user, trips);
+    const update = { memberId: userId, savedPlacements, entries, force: true };
+    await writeEntries(server, transaction, update);
   });
 }
 

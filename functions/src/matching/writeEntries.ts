@@ -1,6 +1,5 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import { readDocument } from '../core/firestore';
 import { getFirstIndexedDay } from './buildEntries';
 import { choosePageId } from './choosePage';
 import {
@@ -10,6 +9,15 @@ import {
   type Placement,
 } from './collections';
 import { isEntryActive } from './entryFormat';
+
+interface EntriesUpdate {
+  memberId: string;
+  savedPlacements: Placement[];
+  /** Encoded entries by city id. */
+  entries: Map<string, string>;
+  /** Places and writes every entry again, even if `savedPlacements` has an equal one. */
+  force?: boolean;
+}
 
 interface PageWrite extends Omit<Placement, 'entry'> {
   entry: string | FieldValue;
@@ -21,20 +29,14 @@ interface WritePlan {
   pageWrites: PageWrite[];
 }
 
-/**
- * Makes `entries` (encoded, by city id) the member's only entries, and writes nothing if they are
- * unchanged. `force` places and writes every entry again, whatever the saved placements say.
- */
+/** Makes `update.entries` the member's only entries. It writes nothing if they are unchanged. */
 export async function writeEntries(
   server: IndexContext,
   transaction: Transaction,
-  memberId: string,
-  entries: Map<string, string>,
-  { force = false } = {},
+  update: EntriesUpdate,
 ): Promise<void> {
-  const reference = getIndexPlacements(server.db).doc(memberId);
-  const savedPlacements = (await readDocument(reference, transaction))?.placements ?? [];
-  const { placements, pageWrites } = await planWrites(server, savedPlacements, entries, force);
+  const { memberId } = update;
+  const { placements, pageWrites } = await planWrites(server, update);
   if (pageWrites.length === 0) return;
 
   // Each merge touches only this member's key, so writers of one page do not conflict.
@@ -45,15 +47,14 @@ export async function writeEntries(
       { merge: true },
     );
   }
+  const reference = getIndexPlacements(server.db).doc(memberId);
   if (placements.length > 0) transaction.set(reference, { placements });
   else transaction.delete(reference);
 }
 
 async function planWrites(
   { db, now }: IndexContext,
-  savedPlacements: Placement[],
-  entries: Map<string, string>,
-  force: boolean,
+  { savedPlacements, entries, force = false }: EntriesUpdate,
 ): Promise<WritePlan> {
   const plan: WritePlan = { placements: [], pageWrites: [] };
   const keptPlacements = new Map<string, Placement>();

@@ -9,10 +9,11 @@ export function deleteTrip(
   { tripId }: ParsedInput<'deleteTrip'>,
 ): Promise<Output<'deleteTrip'>> {
   return context.db.runTransaction(async (transaction) => {
-    const { author, savedTrip, otherTrips } = await readTripForUpdate(context, transaction, tripId);
+    const state = await readTripForUpdate(context, transaction, tripId);
+    const { author, savedTrip, savedPlacements, otherTrips } = state;
     if (!savedTrip) return;
 
-    await syncMatchIndex(context, transaction, author, otherTrips);
+    await syncMatchIndex(context, transaction, author, { savedPlacements, trips: otherTrips });
     transaction.delete(getTrips(context.db).doc(tripId));
   });
 }

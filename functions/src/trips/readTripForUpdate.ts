@@ -5,7 +5,8 @@ import type { TripDocument } from '../../../domain/model/trip';
 import type { Member } from '../../../domain/model/user';
 import type { MemberContext } from '../core/context';
 import { readDocument } from '../core/firestore';
-import { readIndexableTrips } from '../matching/syncMatchIndex';
+import type { Placement } from '../matching/collections';
+import { readIndexState } from '../matching/readIndexState';
 import { requireUser } from '../members/updateUser';
 import { isApprovedMember } from '../members/visibility';
 import { getTrips } from './collections';
@@ -13,7 +14,8 @@ import { getTrips } from './collections';
 export interface TripUpdateState {
   author: Member;
   savedTrip: TripDocument | undefined;
-  /** The author's indexable trips, without `savedTrip`. */
+  savedPlacements: Placement[];
+  /** The trips of the author's `IndexState`, without `savedTrip`. */
   otherTrips: TripDocument[];
 }
 
@@ -29,10 +31,11 @@ export async function readTripForUpdate(
   const author = await requireUser(context, transaction, context.caller.id);
   if (!isApprovedMember(author)) throw new OperationError('notApproved');
 
-  const [savedTrip, trips] = await Promise.all([
+  const [savedTrip, { savedPlacements, trips }] = await Promise.all([
     readDocument(getTrips(context.db).doc(tripId), transaction),
-    readIndexableTrips(context, transaction, author.id),
+    readIndexState(context, transaction, author.id),
   ]);
   if (savedTrip && savedTrip.userId !== author.id) throw new OperationError('notAvailable');
-  return { author, savedTrip, otherTrips: trips.filter((trip) => trip.id !== tripId) };
+  const otherTrips = trips.filter((trip) => trip.id !== tripId);
+  return { author, savedTrip, savedPlacements, otherTrips };
 }

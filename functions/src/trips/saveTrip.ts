@@ -20,16 +20,18 @@ export async function saveTrip(
 
   return context.db.runTransaction(async (transaction) => {
     const state = await readTripForUpdate(context, transaction, tripId);
+    const { author, savedTrip, savedPlacements, otherTrips } = state;
     const trip: TripDocument = {
       ...fields,
       id: tripId,
-      userId: state.author.id,
+      userId: author.id,
       cityId: city.id,
-      createdAt: state.savedTrip?.createdAt ?? context.now,
+      createdAt: savedTrip?.createdAt ?? context.now,
     };
     assertTripAllowed(trip, state, getCallerToday(context));
 
-    await syncMatchIndex(context, transaction, state.author, [...state.otherTrips, trip]);
+    const trips = [...otherTrips, trip];
+    await syncMatchIndex(context, transaction, author, { savedPlacements, trips });
     transaction.set(getTrips(context.db).doc(tripId), trip);
     return toTripView(trip);
   });
