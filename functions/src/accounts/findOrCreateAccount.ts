@@ -11,6 +11,7 @@ import {
 import type { ServerContext } from '../core/context';
 import { readDocument } from '../core/firestore';
 import { getUsers } from '../members/collections';
+import { buildSearchTerms } from '../members/searchTerms';
 import { getEmailPointer, getReferralCodes } from './collections';
 import { findAccountByEmail } from './findAccount';
 import { readMailbox } from './mailboxes';
@@ -31,7 +32,7 @@ export function findOrCreateAccount(server: ServerContext, email: string): Promi
       role: 'member',
       status: mailbox.isSuspended ? 'suspended' : 'pending',
       profile: null,
-      searchName: '',
+      searchTerms: buildSearchTerms({ email, profile: null }),
       verification: 'none',
       referralCode: await findUnusedReferralCode(server, transaction),
       referredBy: null,
