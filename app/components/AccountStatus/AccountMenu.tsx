@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { signOut } from '../../controllers/session/sessionController';
+import { IconButton } from '../Common/IconButton';
+import { MenuSheet, type MenuAction } from '../Common/MenuSheet';
+
+type AccountMenuProps = { variant: 'light' | 'dark' };
+
+/** Support, sign-out and deletion for a user who cannot reach Settings. */
+export function AccountMenu({ variant }: AccountMenuProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const actions: MenuAction[] = [
+    {
+      label: t('accountStatus.menu.support'),
+      icon: 'help-buoy-outline',
+      onPress: () => navigation.navigate('Feedback'),
+    },
+    {
+      label: t('accountStatus.menu.signOut'),
+      icon: 'log-out-outline',
+      onPress: () => void signOut(),
+    },
+    {
+      label: t('accountStatus.menu.delete'),
+      icon: 'trash-outline',
+      tone: 'danger',
+      onPress: () => navigation.navigate('DeleteAccount'),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        variant={variant}
+        label={t('common.more')}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <MenuSheet
+        isOpen={isMenuOpen}
+        title={t('accountStatus.menu.title')}
+        actions={actions}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { computeAge } from '../../../domain/days';
+import { birthDateSchema } from '../../hooks/profileForm/profileFormSchema';
+import {
+  DATE_PART_NAMES,
+  hasAllDateParts,
+  isDatePartComplete,
+  updateDateParts,
+  type DatePartName,
+  type DateParts,
+} from '../../utils/dateParts';
+import { formatDay, getToday } from '../../utils/formatDates';
+import { Field } from '../Common/Field';
+import { TextField } from '../Common/TextField';
+
+type BirthDateFieldProps = {
+  value: DateParts;
+  error?: string;
+  onChange: (value: DateParts) => void;
+};
+
+/** Three numeric inputs that pass the focus on, so a date takes at most eight keystrokes. */
+export function BirthDateField({ value, error, onChange }: BirthDateFieldProps) {
+  const { t } = useTranslation();
+  const inputsRef = useRef<(TextInput | null)[]>([]);
+
+  function changePart(name: DatePartName, index: number, text: string) {
+    const parts = updateDateParts(value, name, text);
+    onChange(parts);
+    if (isDatePartComplete(name, parts[name])) inputsRef.current[index + 1]?.focus();
+  }
+
+  // Naming the month exposes a swapped day and month before the date is locked.
+  function getHint() {
+    const { data: birthDate } = birthDateSchema.safeParse(value);
+    if (!birthDate) return t('profileForm.birthDate.hint');
+    const age = computeAge(birthDate, getToday());
+    return t('profileForm.birthDate.summary', { date: formatDay(birthDate), age });
+  }
+
+  return (
+    <Field
+      label={t('profileForm.birthDate.label')}
+      hint={getHint()}
+      error={error && !hasAllDateParts(value) ? t('profileForm.birthDate.incomplete') : error}
+    >
+      <View style={styles.parts}>
+        {DATE_PART_NAMES.map((name, index) => {
+          const part = t(`profileForm.birthDate.parts.${name}`);
+          return (
+            <TextField
+              key={name}
+              ref={(input) => {
+                inputsRef.current[index] = input;
+              }}
+              isLabelHidden
+              label={t('profileForm.birthDate.partLabel', { part })}
+              placeholder={part}
+              value={value[name]}
+              inputMode="numeric"
+              autoComplete={`birthdate-${name}`}
+              selectTextOnFocus
+              onChangeText={(text) => changePart(name, index, text)}
+              style={styles.part}
+            />
+          );
+        })}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  parts: { flexDirection: 'row', gap: spacing.sm },
+  part: { flex: 1 },
+});

@@ -1,0 +1,20 @@
+import { useController, useFormContext } from 'react-hook-form';
+
+import { describeFieldError } from '../../services/errorMessages';
+import type { ProfileFormValues } from './profileFormSchema';
+
+/** Binds one field of the enclosing profile form. */
+export function useProfileField<Name extends keyof ProfileFormValues>(name: Name) {
+  const { clearErrors } = useFormContext<ProfileFormValues>();
+  const { field, fieldState } = useController<ProfileFormValues, Name>({ name });
+
+  return {
+    value: field.value,
+    error: describeFieldError(fieldState.error),
+    onChange: (value: ProfileFormValues[Name]) => {
+      // The form revalidates on change only after a submit, not after a step's `trigger`.
+      if (fieldState.error) clearErrors(name);
+      field.onChange(value);
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { Keyboard } from 'react-native';
+
+import { playHaptic } from '../../services/hapticsService';
+import { useDraft } from '../common/useDraft';
+import { findInvalidSection, SECTION_FIELDS, type SectionName } from './profileSections';
+import { useProfileForm } from './useProfileForm';
+
+/** Presents the profile form one section at a time. The current step is part of the draft. */
+export function useProfileSetup() {
+  const { form, sections, saveAction } = useProfileForm('profileSetup');
+  const { draft: storedSection, setDraft: storeSection } = useDraft<SectionName>(
+    'profileSetupStep',
+    'basics',
+  );
+  // The photo step disappears when the server reports that it has no media store.
+  const section = sections.includes(storedSection) ? storedSection : 'about';
+  const stepIndex = sections.indexOf(section);
+  const previousSection = sections[stepIndex - 1];
+  const nextSection = sections[stepIndex + 1];
+
+  function showSection(name: SectionName) {
+    Keyboard.dismiss();
+    playHaptic('light');
+    storeSection(name);
+  }
+
+  const submitProfile = form.handleSubmit(
+    (input) => saveAction.mutate(input),
+    (errors) => showSection(findInvalidSection(errors)),
+  );
+
+  async function showNextStep() {
+    const isValid = await form.trigger(SECTION_FIELDS[section]);
+    if (isValid && nextSection) showSection(nextSection);
+  }
+
+  return {
+    form,
+    section,
+    stepNumber: stepIndex + 1,
+    stepCount: sections.length,
+    saveAction,
+    submitProfile,
+    showNextStep,
+    showPreviousStep: previousSection && (() => showSection(previousSection)),
+  };
+}
