@@ -4,10 +4,10 @@ import { AppText } from './AppText';
 
 type CharacterCounterProps = { text: string; limit: number };
 
-/** Counts UTF-16 code units, as the schemas and the security rules do. */
+/** Counts the UTF-16 code units of the trimmed `text`, as the schemas do. */
 export function CharacterCounter({ text, limit }: CharacterCounterProps) {
   const { t } = useTranslation();
-  const { length } = text;
+  const { length } = text.trim();
   const isOverLimit = length > limit;
 
   return (

@@ -2,6 +2,7 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { isBlank } from '../../../domain/text';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { CharacterCounter } from './CharacterCounter';
 import { fieldStyles } from './fieldStyles';
@@ -43,11 +44,12 @@ export function MessageInput({
   ref,
 }: MessageInputProps) {
   const { t } = useTranslation();
-  const canSend = !disabled && value.length <= limit && (hasAttachment || value.trim() !== '');
+  const { length } = value.trim();
+  const canSend = !disabled && length <= limit && (hasAttachment || !isBlank(value));
 
   return (
     <View style={styles.container}>
-      {value.length >= limit * COUNTER_THRESHOLD && <CharacterCounter text={value} limit={limit} />}
+      {length >= limit * COUNTER_THRESHOLD && <CharacterCounter text={value} limit={limit} />}
       <View style={styles.row}>
         {onAddPhoto && (
           <IconButton

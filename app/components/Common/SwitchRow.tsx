@@ -17,7 +17,10 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const { title, disabledReason } = rowProps;
 
   function toggleValue() {
-    if (disabledReason) return showToast(disabledReason);
+    if (disabledReason) {
+      showToast(disabledReason);
+      return;
+    }
     playHaptic('light');
     onChange(!value);
   }

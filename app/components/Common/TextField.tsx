@@ -44,7 +44,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const isInvalid = !!error || (limit !== undefined && value.length > limit);
+  const isInvalid = !!error || (limit !== undefined && value.trim().length > limit);
 
   return (
     <Field
