@@ -1,6 +1,10 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
 import type { ReportEvidence } from '../../../domain/contract/admin';
+import { buildMediaKey } from '../../../domain/media';
 import type { ServerContext } from '../core/context';
-import { getIdChecks, getReports } from '../safety/collections';
+import { readQuery } from '../core/firestore';
+import { getIdChecks, getReports, type IdCheckDocument } from '../safety/collections';
 import { iterateDocuments, processAll } from './tasks';
 
 const EMPTY_EVIDENCE: ReportEvidence = {
@@ -14,10 +18,22 @@ export async function purgeIdImages({ db, media, now }: ServerContext): Promise<
   if (!media) return;
   const dueChecks = getIdChecks(db).where('purgeAt', '<=', now);
   await processAll(iterateDocuments(dueChecks), async (snapshot) => {
-    const { docKey, selfieKey } = snapshot.data();
-    await Promise.all([media.remove(docKey), media.remove(selfieKey)]);
+    const check = snapshot.data();
+    if (await hasOtherRetainedCheck(db, check)) {
+      await Promise.all([media.remove(check.docKey), media.remove(check.selfieKey)]);
+    } else {
+      // The prefix also covers images that were uploaded for a submission that never arrived.
+      await media.removeByPrefix(buildMediaKey('id', check.userId, ''));
+    }
     await snapshot.ref.update({ purgeAt: null });
   });
+}
+
+async function hasOtherRetainedCheck(db: Firestore, check: IdCheckDocument): Promise<boolean> {
+  const checks = await readQuery(getIdChecks(db).where('userId', '==', check.userId));
+  return checks.some(
+    ({ id, status, purgeAt }) => id !== check.id && (status === 'pending' || purgeAt !== null),
+  );
 }
 
 /** A closed report keeps its reason and outcome, which later reports on that member list. */

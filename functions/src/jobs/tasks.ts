@@ -28,7 +28,3 @@ export async function* iterateDocuments<Document>(
     batchQuery = lastOfFullBatch && batchQuery.startAfter(lastOfFullBatch);
   }
 }
-
-export function deleteDocuments(query: Query<unknown>): Promise<void> {
-  return processAll(iterateDocuments(query), ({ ref }) => ref.delete());
-}

@@ -3,9 +3,10 @@ import { error as logError } from 'firebase-functions/logger';
 
 import { syncPairsOfMember } from '../connections/syncPairsOfMember';
 import type { AccountContext, ServerContext } from '../core/context';
-import { deleteDocuments, processAll } from '../jobs/tasks';
+import { processAll } from '../jobs/tasks';
 import { requireUser, updateUser } from '../members/updateUser';
 import { deleteDevicesOfMember } from '../push/devices';
+import { deleteMatches } from '../wall/drainQuery';
 import { getFeedback, getIdChecks } from './collections';
 
 /** Hides the account at once. The daily job erases its data. */
@@ -29,8 +30,8 @@ export function disconnectAccount(server: ServerContext, userId: string): Promis
     () => auth.revokeRefreshTokens(userId).catch(ignoreMissingAuthRecord),
     () => deleteDevicesOfMember(server, userId),
     () => syncPairsOfMember(server, userId),
-    () => deleteDocuments(getIdChecks(db).where('userId', '==', userId)),
-    () => deleteDocuments(getFeedback(db).where('userId', '==', userId)),
+    () => deleteMatches(getIdChecks(db).where('userId', '==', userId)),
+    () => deleteMatches(getFeedback(db).where('userId', '==', userId)),
   ];
   return processAll(steps, (runStep) => runStep());
 }

@@ -2,6 +2,7 @@ import type { safetyContract } from '../../../domain/contract/safety';
 import type { Handlers } from '../core/handlers';
 import { createReport } from './createReport';
 import { deleteAccount } from './deleteAccount';
+import { exportData } from './exportData';
 import { createFeedback, listOwnFeedback } from './feedback';
 import { submitIdCheck } from './submitIdCheck';
 
@@ -10,5 +11,6 @@ export const safetyHandlers: Handlers<typeof safetyContract> = {
   submitIdCheck,
   createFeedback,
   listOwnFeedback,
+  exportData,
   deleteAccount,
 };

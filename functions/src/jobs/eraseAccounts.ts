@@ -1,0 +1,52 @@
+import type { UserDocument } from '../../../domain/model/user';
+import { eraseAccountRecords } from '../accounts/eraseAccountRecords';
+import { getSuspensions } from '../admin/collections';
+import { eraseConnectionData } from '../connections/eraseConnectionData';
+import type { ServerContext } from '../core/context';
+import { getDailyUsage } from '../core/dailyQuota';
+import { getMediaRemovals } from '../core/media';
+import { getUsers } from '../members/collections';
+import { getNotificationSettings } from '../push/collections';
+import { getReports } from '../safety/collections';
+import { disconnectAccount, ignoreMissingAuthRecord } from '../safety/deleteAccount';
+import { eraseTripData } from '../trips/eraseTripData';
+import { deleteMatches, drainQuery } from '../wall/drainQuery';
+import { eraseWallData } from '../wall/eraseWallData';
+import { getMediaErasures } from './removeMedia';
+import { iterateDocuments, processAll } from './tasks';
+
+export function eraseDeletedAccounts(server: ServerContext): Promise<void> {
+  const deletedUsers = getUsers(server.db).where('status', '==', 'deleted');
+  return processAll(iterateDocuments(deletedUsers), (user) => eraseAccount(server, user.data()));
+}
+
+/** Every step is idempotent and the user document goes last, so the next run resumes a failure. */
+async function eraseAccount(server: ServerContext, user: UserDocument): Promise<void> {
+  const { db, auth } = server;
+  await disconnectAccount(server, user.id);
+  await eraseTripData(server, user.id);
+  await eraseWallData(server, user.id);
+  await eraseConnectionData(server, user.id);
+  await eraseModerationData(server, user.id);
+  await queueMediaErasure(server, user.id);
+  await deleteMatches(getDailyUsage(db).where('userId', '==', user.id));
+  await getNotificationSettings(db, user.id).delete();
+  await eraseAccountRecords(server, user);
+  await auth.deleteUser(user.id).catch(ignoreMissingAuthRecord);
+  await getUsers(db).doc(user.id).delete();
+}
+
+/** The user's reports on others stay, without their name and note, as evidence against those. */
+async function eraseModerationData({ db }: ServerContext, userId: string): Promise<void> {
+  await deleteMatches(getReports(db).where('reportedId', '==', userId));
+  await drainQuery(getReports(db).where('reporterId', '==', userId), ({ ref }) =>
+    ref.update({ reporterId: null, note: '' }),
+  );
+  await getSuspensions(db).doc(userId).delete();
+}
+
+/** Replaces the removals of single keys with one of everything that the user uploaded. */
+async function queueMediaErasure({ db, now }: ServerContext, userId: string): Promise<void> {
+  await getMediaErasures(db).doc(userId).set({ createdAt: now });
+  await deleteMatches(getMediaRemovals(db).where('ownerId', '==', userId));
+}
