@@ -1,0 +1,59 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { reportFieldsSchema, type ReportTarget } from '../../../domain/contract/safety';
+import type { MemberSummary } from '../../../domain/contract/views';
+import { idSchema } from '../../../domain/schemas/fields';
+import { callOperation } from '../../services/apiService';
+import { showToast } from '../../services/toastService';
+import { useAction } from '../api/useAction';
+import { useDraftForm } from '../common/useDraftForm';
+
+export interface ReportSubject {
+  target: ReportTarget;
+  /** The author of `target`. */
+  member: Pick<MemberSummary, 'id' | 'displayName'>;
+}
+
+const reportFormSchema = reportFieldsSchema.extend({
+  reportId: idSchema,
+  shouldBlock: z.boolean(),
+});
+type ReportFormValues = z.infer<typeof reportFormSchema>;
+
+export function useReportForm(
+  { target, member }: ReportSubject,
+  onSent: (hasBlocked: boolean) => void,
+) {
+  const { t } = useTranslation();
+  const [reportId] = useState(() => randomUUID());
+  const draftKey = `report:${Object.values(target).join(':')}`;
+  const { form, clearDraft } = useDraftForm(draftKey, reportFormSchema, {
+    reportId,
+    note: '',
+    shouldBlock: false,
+  });
+
+  const action = useAction(
+    async ({ shouldBlock, ...fields }: ReportFormValues) => {
+      await callOperation('createReport', { ...fields, target });
+      if (shouldBlock) await callOperation('setBlocked', { memberId: member.id, blocked: true });
+    },
+    {
+      onSuccess: (_, { shouldBlock }) => {
+        clearDraft();
+        onSent(shouldBlock);
+        showToast(t('safety.report.sent'));
+      },
+    },
+  );
+
+  return {
+    control: form.control,
+    submitReport: form.handleSubmit((values) => action.mutate(values)),
+    isSending: action.isPending,
+    disabledReason: action.disabledReason,
+  };
+}
