@@ -11,7 +11,7 @@ import { loadMemberStores, unloadMemberStores } from '../../stores/createMemberS
 import { useSessionStore } from '../../stores/sessionStore';
 import { listStagedKeys } from '../../stores/uploadStore';
 import { resumeUploads } from '../photos/uploadController';
-import { releaseDeviceToken } from '../push/pushController';
+import { releaseDeviceToken, startPushSync } from '../push/pushController';
 import { startAccountSync } from './accountSync';
 import { onReconnect } from './networkController';
 
@@ -82,6 +82,7 @@ async function openSession(userId: string): Promise<void> {
   stopFunctions = [
     await startOfflineCache(userId),
     onReconnect(resumeUploads),
+    startPushSync(),
     startAccountSync(userId, () => void signOut()),
   ];
   resumeUploads();

@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 
 import { startChatSync } from '../../controllers/chat/chatSync';
 import { startConnectionsSync } from '../../controllers/connections/connectionsSync';
-import { startPushSync } from '../../controllers/push/pushController';
 import { useAccount } from './useAccount';
 
 /** Runs the app-wide listeners that the rules allow only for an approved member. */
@@ -10,5 +9,4 @@ export function useMemberSync(): void {
   const { id } = useAccount();
   useEffect(() => startConnectionsSync(id), [id]);
   useEffect(() => startChatSync(id), [id]);
-  useEffect(() => startPushSync(id), [id]);
 }

@@ -15,7 +15,11 @@ export type PageItem<Name extends PagedOperationName> =
 
 /** Refetches the mounted queries of these operations and marks the others stale. */
 export function invalidateOperations(...names: OperationName[]): void {
-  for (const name of names) void queryClient.invalidateQueries({ queryKey: [name] });
+  for (const name of names) {
+    const filters = { queryKey: [name] };
+    // Invalidation alone does not restart a first fetch, whose result may predate the change.
+    void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+  }
 }
 
 /** Updates every cached result of `name` whose input contains `input`. */
