@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../functions/src/core/context';
 import { findOrCreateAccount } from '../../functions/src/accounts/findOrCreateAccount';
 import { createCommunity, getSeedEmail, type PutMedia } from './community';
+import { seedConnections } from './connections';
 import { seedProfiles } from './profiles';
 import { seedTrips } from './trips';
 
@@ -12,6 +13,7 @@ export async function seedCommunity(
   const community = await createCommunity(server, putMedia);
   await seedProfiles(community);
   await seedTrips(community);
+  await seedConnections(community);
 
   const { referralCode } = await findOrCreateAccount(server, getSeedEmail('maya'));
   return { referralCode };
