@@ -4,6 +4,7 @@ import { createCommunity, getSeedEmail, type PutMedia } from './community';
 import { seedConnections } from './connections';
 import { seedProfiles } from './profiles';
 import { seedTrips } from './trips';
+import { seedWall } from './wall';
 
 /** Fills an empty project through the server's own operations, so counts and ledgers are true. */
 export async function seedCommunity(
@@ -14,6 +15,7 @@ export async function seedCommunity(
   await seedProfiles(community);
   await seedTrips(community);
   await seedConnections(community);
+  await seedWall(community);
 
   const { referralCode } = await findOrCreateAccount(server, getSeedEmail('maya'));
   return { referralCode };
