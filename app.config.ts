@@ -7,7 +7,7 @@ const BRAND_COLOR = '#C93068';
 const NAVY = '#16213E';
 
 const CAMERA_PERMISSION =
-  'Wayfellow uses the camera when you take a photo to share, or photograph your ID and a selfie to get verified.';
+  'Wayfellow uses the camera to photograph your ID and a selfie when you ask to be verified.';
 const PHOTOS_PERMISSION =
   'Wayfellow uses only the photos that you choose for your profile, posts and messages.';
 const LOCATION_PERMISSION =
@@ -35,8 +35,15 @@ const config: ExpoConfig = {
     // Libraries and the native template declare these, but the app uses none of them.
     blockedPermissions: [
       'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.FOREGROUND_SERVICE_DATA_SYNC',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.RECORD_AUDIO',
+      'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_FULL_SCREEN_INTENT',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   web: { output: 'single', favicon: './app/assets/favicon.png' },
