@@ -1,6 +1,6 @@
-import uFuzzy from '@leeoniya/ufuzzy';
 import { getElement } from './arrays';
 import { findPrefixRange, loadKeyTable } from './keyTable';
+import { findTypoMatches } from './typos';
 
 /** Cities that match a query equally well. */
 export interface MatchGroup {
@@ -29,16 +29,6 @@ const SOURCES = [
 
 const WHOLE_NAME_TYPO_RELEVANCE = -2;
 const PREFIX_TYPO_RELEVANCE = -3.5;
-const TYPO_CANDIDATE = /^[a-z]{4,}$/;
-
-// uFuzzy declares its modes as ambient const enums, which have no runtime value to import.
-const SINGLE_ERROR_MODE = 1;
-const STRICT_BOUNDARY_MODE = 2;
-export const TYPO_OPTIONS: uFuzzy.Options = {
-  intraMode: SINGLE_ERROR_MODE,
-  interLft: STRICT_BOUNDARY_MODE,
-};
-const typoMatcher = new uFuzzy(TYPO_OPTIONS);
 
 /** Matches the keys that equal or start with `key`. */
 export function matchPrefix(key: string): MatchGroup[] {
@@ -56,20 +46,16 @@ export function matchPrefix(key: string): MatchGroup[] {
   });
 }
 
-/** Matches the keys that start with `key` but for one wrong, missing, extra or transposed letter. */
+/** Matches the names and aliases that `key` misspells. */
 export function matchTypo(key: string): MatchGroup[] {
-  if (!TYPO_CANDIDATE.test(key)) return [];
-  return [names, aliases].flatMap((table) => {
-    // uFuzzy scans linearly and allows no error in the first letter, so it gets only that range.
-    const { start, end } = findPrefixRange(table, key.charAt(0));
-    const candidateKeys = table.keys.slice(start, end);
-    return (typoMatcher.filter(candidateKeys, key) ?? []).map((offset) => {
-      const isWholeName = getElement(candidateKeys, offset).length <= key.length + 1;
+  return [names, aliases].flatMap((table) =>
+    findTypoMatches(table, key).map((keyIndex) => {
+      const isWholeName = getElement(table.keys, keyIndex).length <= key.length + 1;
       return {
-        cityIndexes: [getElement(table.cityIndexes, start + offset)],
+        cityIndexes: [getElement(table.cityIndexes, keyIndex)],
         relevance: isWholeName ? WHOLE_NAME_TYPO_RELEVANCE : PREFIX_TYPO_RELEVANCE,
         isExact: false,
       };
-    });
-  });
+    }),
+  );
 }

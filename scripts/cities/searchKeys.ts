@@ -1,5 +1,5 @@
 import { getElement } from '../../domain/cities/arrays';
-import type { KeyKind, PackedKeyTable, SearchKeys } from '../../domain/cities/dataFormat';
+import type { PackedKeyTable, SearchKeys } from '../../domain/cities/dataFormat';
 import { groupBy } from './collections';
 import { getCountry, listCountryNames } from './countries';
 import { getDisplayName } from './curation';
