@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { computeAge } from '../../../domain/days';
+import { spacing } from '../../constants/theme';
 import { birthDateSchema } from '../../hooks/profileForm/profileFormSchema';
 import {
   DATE_PART_NAMES,
