@@ -9,14 +9,14 @@ import type { IconName } from './Icon';
 
 type SingleSelection<Value> = {
   multiple?: false;
-  value: Value | null | undefined;
-  onChange: (value: Value) => void;
+  value: NoInfer<Value> | null | undefined;
+  onChange: (value: NoInfer<Value>) => void;
 };
 
 type MultipleSelection<Value> = {
   multiple: true;
   value: readonly Value[];
-  onChange: (value: Value[]) => void;
+  onChange: (value: NoInfer<Value>[]) => void;
   max?: number;
   /** Replaces the default toast for a selection beyond `max`. */
   maxMessage?: string;

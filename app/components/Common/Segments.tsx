@@ -1,36 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../constants/theme';
-import { AppText } from './AppText';
-import { CountBadge } from './CountBadge';
-import { Tab, type TabListProps } from './Tab';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { OptionTabs, type TabListProps } from './OptionTabs';
 
-export function Segments<Value extends string>({
-  options,
-  value: selectedValue,
-  onChange,
-}: TabListProps<Value>) {
+export function Segments<Value extends string>(props: TabListProps<Value>) {
   return (
     <View role="tablist" style={styles.list}>
-      {options.map(({ value, label, count = 0 }) => {
-        const isSelected = value === selectedValue;
-        const color = isSelected ? 'brand' : 'hint';
-        return (
-          <Tab
-            key={value}
-            label={label}
-            count={count}
-            isSelected={isSelected}
-            onPress={() => onChange(value)}
-            style={[styles.segment, isSelected && styles.selected]}
-          >
-            <AppText variant="chip" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              {label}
-            </AppText>
-            <CountBadge count={count} color={color} />
-          </Tab>
-        );
-      })}
+      <OptionTabs
+        {...props}
+        textVariant="chip"
+        tabStyle={styles.segment}
+        selectedTabStyle={styles.selected}
+      />
     </View>
   );
 }

@@ -5,12 +5,6 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { playHaptic } from '../../services/hapticsService';
 import { PressableScale } from './PressableScale';
 
-export type TabListProps<Value> = {
-  options: readonly { value: Value; label: string; count?: number }[];
-  value: Value;
-  onChange: (value: Value) => void;
-};
-
 type TabProps = {
   label: string;
   count: number;

@@ -1,15 +1,9 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { colors, sizes, spacing } from '../../constants/theme';
-import { AppText } from './AppText';
-import { CountBadge } from './CountBadge';
-import { Tab, type TabListProps } from './Tab';
+import { OptionTabs, type TabListProps } from './OptionTabs';
 
-export function UnderlineTabs<Value extends string>({
-  options,
-  value: selectedValue,
-  onChange,
-}: TabListProps<Value>) {
+export function UnderlineTabs<Value extends string>(props: TabListProps<Value>) {
   return (
     <ScrollView
       horizontal
@@ -18,25 +12,12 @@ export function UnderlineTabs<Value extends string>({
       style={styles.list}
       contentContainerStyle={styles.content}
     >
-      {options.map(({ value, label, count = 0 }) => {
-        const isSelected = value === selectedValue;
-        const color = isSelected ? 'brand' : 'hint';
-        return (
-          <Tab
-            key={value}
-            label={label}
-            count={count}
-            isSelected={isSelected}
-            onPress={() => onChange(value)}
-            style={[styles.tab, isSelected && styles.selected]}
-          >
-            <AppText variant="label" color={color}>
-              {label}
-            </AppText>
-            <CountBadge count={count} color={color} />
-          </Tab>
-        );
-      })}
+      <OptionTabs
+        {...props}
+        textVariant="label"
+        tabStyle={styles.tab}
+        selectedTabStyle={styles.selected}
+      />
     </ScrollView>
   );
 }

@@ -1,0 +1,25 @@
+import '../../../app/locales/i18n';
+
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { Segments } from '../../../app/components/Common/Segments';
+
+const OPTIONS = [
+  { value: 'incoming', label: 'Incoming', count: 2 },
+  { value: 'outgoing', label: 'Outgoing' },
+];
+
+test('includes the count in the accessible name', () => {
+  render(<Segments options={OPTIONS} value="incoming" onChange={jest.fn()} />);
+
+  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Incoming, 2');
+});
+
+test('calls onChange with the value of the pressed segment', () => {
+  const onChange = jest.fn();
+  render(<Segments options={OPTIONS} value="incoming" onChange={onChange} />);
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Outgoing' }));
+
+  expect(onChange).toHaveBeenCalledWith('outgoing');
+});
