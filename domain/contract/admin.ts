@@ -99,6 +99,9 @@ export interface AdminActionView {
   createdAt: EpochMs;
 }
 
+/** The maximum length of an e-mail address. */
+export const MAX_MEMBER_QUERY_LENGTH = 254;
+
 const decisionSchema = z.object({ note: createTextSchema(TEXT_LIMITS.adminNote) });
 const revisionSchema = z.int().min(0);
 const memberDecisionSchema = decisionSchema.extend({
@@ -145,13 +148,16 @@ export const adminContract = {
   listOpenFeedback: { input: pageRequestSchema, output: declareOutput<Page<AdminFeedbackView>>() },
   /** Mails `answer` to the member unless it is empty. */
   closeFeedback: {
-    input: z.object({ feedbackId: idSchema, answer: createTextSchema(TEXT_LIMITS.feedback) }),
+    input: decisionSchema.extend({
+      feedbackId: idSchema,
+      answer: createTextSchema(TEXT_LIMITS.feedback),
+    }),
     output: declareOutput(),
   },
 
   /** Matches word prefixes of a name or an address. An empty `query` lists the newest members. */
   searchMembers: {
-    input: pageRequestSchema.extend({ query: createTextSchema(254) }),
+    input: pageRequestSchema.extend({ query: createTextSchema(MAX_MEMBER_QUERY_LENGTH) }),
     output: declareOutput<Page<AdminMemberView>>(),
   },
   getMember: { input: z.object({ memberId: idSchema }), output: declareOutput<AdminMemberView>() },

@@ -10,6 +10,7 @@ import { callOperation } from '../../services/apiService';
 import { showToast } from '../../services/toastService';
 import { useAction } from '../api/useAction';
 import { useDraftForm } from '../common/useDraftForm';
+import { useSetBlocked } from '../connections/useSetBlocked';
 
 export interface ReportSubject {
   target: ReportTarget;
@@ -36,24 +37,28 @@ export function useReportForm(
     shouldBlock: false,
   });
 
-  const action = useAction(
-    async ({ shouldBlock, ...fields }: ReportFormValues) => {
-      await callOperation('createReport', { ...fields, target });
-      if (shouldBlock) await callOperation('setBlocked', { memberId: member.id, blocked: true });
-    },
+  function finishReport(hasBlocked: boolean): void {
+    clearDraft();
+    onSent(hasBlocked);
+    showToast(t(hasBlocked ? 'safety.report.sentAndBlocked' : 'safety.report.sent'));
+  }
+
+  const block = useSetBlocked(() => finishReport(true));
+  const report = useAction(
+    ({ shouldBlock, ...fields }: ReportFormValues) =>
+      callOperation('createReport', { ...fields, target }),
     {
       onSuccess: (_, { shouldBlock }) => {
-        clearDraft();
-        onSent(shouldBlock);
-        showToast(t('safety.report.sent'));
+        if (shouldBlock) block.mutate({ memberId: member.id, blocked: true });
+        else finishReport(false);
       },
     },
   );
 
   return {
     control: form.control,
-    submitReport: form.handleSubmit((values) => action.mutate(values)),
-    isSending: action.isPending,
-    disabledReason: action.disabledReason,
+    submitReport: form.handleSubmit((values) => report.mutate(values)),
+    isSending: report.isPending || block.isPending,
+    disabledReason: report.disabledReason,
   };
 }

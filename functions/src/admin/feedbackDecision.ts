@@ -13,7 +13,7 @@ import { sendModerationMail } from './moderationMail';
 export async function planFeedbackClosure(
   context: MemberContext,
   transaction: Transaction,
-  { feedbackId, answer }: ParsedInput<'closeFeedback'>,
+  { feedbackId, answer, note }: ParsedInput<'closeFeedback'>,
 ): Promise<Decision> {
   const reference = getFeedback(context.db).doc(feedbackId);
   const feedback = await readDocument(reference, transaction);
@@ -33,7 +33,7 @@ export async function planFeedbackClosure(
       targetId: feedbackId,
       subjectId: feedback.userId,
       // The answer is erased with the member's account, so it is not copied into the log.
-      note: '',
+      note,
     },
     isCurrent: feedback.status === 'open',
     apply: () => transaction.set(reference, closedFeedback),

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '../../constants/theme';
+import { AppText } from '../Common/AppText';
+import { PhotoViewer } from '../Common/PhotoViewer';
+import { PressableScale } from '../Common/PressableScale';
+import { MediaImage } from '../Media/MediaImage';
+
+type EvidencePhotosProps = {
+  mediaKeys: string[];
+  /** One for each key, shown under its photo. */
+  captions?: string[];
+};
+
+/** Thumbnails, three across, that open in the zoomable viewer. */
+export function EvidencePhotos({ mediaKeys, captions }: EvidencePhotosProps) {
+  const { t } = useTranslation();
+  const [viewer, setViewer] = useState({ isOpen: false, initialIndex: 0 });
+  if (mediaKeys.length === 0) return null;
+
+  return (
+    <View style={styles.grid}>
+      {mediaKeys.map((mediaKey, index) => (
+        <PressableScale
+          key={mediaKey}
+          aria-label={captions?.[index] ?? t('admin.openPhoto', { position: index + 1 })}
+          onPress={() => setViewer({ isOpen: true, initialIndex: index })}
+          style={styles.cell}
+        >
+          <MediaImage mediaKey={mediaKey} contentFit="contain" style={styles.thumbnail} />
+          {captions && (
+            <AppText variant="caption" color="hint" align="center">
+              {captions[index]}
+            </AppText>
+          )}
+        </PressableScale>
+      ))}
+      <PhotoViewer
+        {...viewer}
+        count={mediaKeys.length}
+        onClose={() => setViewer({ ...viewer, isOpen: false })}
+        renderPhoto={(index) => (
+          <MediaImage
+            mediaKey={mediaKeys[index] ?? ''}
+            label={captions?.[index] ?? t('photos.photo', { position: index + 1 })}
+            contentFit="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
+  cell: { width: '33.33%', gap: spacing.xs, padding: spacing.xs },
+  thumbnail: { aspectRatio: 1, borderRadius: radii.control, backgroundColor: colors.divider },
+});

@@ -1,0 +1,56 @@
+import { collection, limit, onSnapshot, orderBy, query } from 'firebase/firestore';
+
+import type { AdminOperationName } from '../../../domain/contract';
+import { getServices } from '../../services/appServices';
+import { keepListening } from '../../services/firebase/keepListening';
+import { invalidateOperations } from '../../services/query/operationCache';
+
+export const ADMIN_QUERIES: AdminOperationName[] = [
+  'getQueueCounts',
+  'listPendingProfiles',
+  'listIdChecks',
+  'listReports',
+  'listOpenFeedback',
+  'searchMembers',
+  'getMember',
+  'listAdminActions',
+];
+
+interface ChangeSignal {
+  path: string;
+  timeField: string;
+  invalidates: AdminOperationName[];
+}
+
+/** The newest document changes on each arrival in a queue, each deletion and each decision. */
+const CHANGE_SIGNALS: ChangeSignal[] = [
+  {
+    path: 'users',
+    timeField: 'submittedAt',
+    invalidates: ['getQueueCounts', 'listPendingProfiles'],
+  },
+  { path: 'idChecks', timeField: 'createdAt', invalidates: ['getQueueCounts', 'listIdChecks'] },
+  { path: 'reports', timeField: 'createdAt', invalidates: ['getQueueCounts', 'listReports'] },
+  { path: 'feedback', timeField: 'createdAt', invalidates: ['getQueueCounts', 'listOpenFeedback'] },
+  { path: 'users', timeField: 'deletedAt', invalidates: ADMIN_QUERIES },
+  { path: 'adminActions', timeField: 'createdAt', invalidates: ADMIN_QUERIES },
+];
+
+/** Keeps the console live at the cost of one document a signal. Returns a function that stops. */
+export function startAdminSync(): () => void {
+  invalidateOperations(...ADMIN_QUERIES);
+  const unsubscribers = CHANGE_SIGNALS.map(listenForChanges);
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
+
+function listenForChanges({ path, timeField, invalidates }: ChangeSignal): () => void {
+  const { firestore } = getServices().firebase;
+  const newestDocument = query(collection(firestore, path), orderBy(timeField, 'desc'), limit(1));
+  let isInitialSnapshot = true;
+
+  function handleSnapshot(): void {
+    if (!isInitialSnapshot) invalidateOperations(...invalidates);
+    isInitialSnapshot = false;
+  }
+  return keepListening((onError) => onSnapshot(newestDocument, handleSnapshot, onError));
+}
