@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSetBlocked } from '../../hooks/connections/useSetBlocked';
+import { blockMember } from '../../controllers/connections/blockController';
+import { useAction } from '../../hooks/api/useAction';
 import { showToast } from '../../services/toastService';
 import { ConfirmSheet } from '../Common/ConfirmSheet';
 import { Notice } from '../Common/Notice';
@@ -14,10 +15,12 @@ type BlockSheetProps = MemberSheetProps & {
 export function BlockSheet({ member, onBlocked, ...sheetProps }: BlockSheetProps) {
   const { t } = useTranslation();
   const name = member.displayName;
-  const { mutate, isPending, disabledReason } = useSetBlocked(() => {
-    sheetProps.onClose();
-    onBlocked?.();
-    showToast(t('connections.block.done', { name }));
+  const { mutate, isPending, disabledReason } = useAction(blockMember, {
+    onSuccess: () => {
+      sheetProps.onClose();
+      onBlocked?.();
+      showToast(t('connections.block.done', { name }));
+    },
   });
 
   return (
@@ -28,7 +31,7 @@ export function BlockSheet({ member, onBlocked, ...sheetProps }: BlockSheetProps
       confirmLabel={t('connections.actions.block')}
       isBusy={isPending}
       disabledReason={disabledReason}
-      onConfirm={() => mutate({ memberId: member.id, blocked: true })}
+      onConfirm={() => mutate(member.id)}
     >
       <Notice icon="eye-off-outline" message={t('connections.block.notice')} />
     </ConfirmSheet>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConnectionStatus } from '../../hooks/connections/useConnectionStatus';
 import { MenuSheet, type MenuAction } from '../Common/MenuSheet';
+import { ReportSheet, type ReportSubject } from '../Safety/ReportSheet';
 import { BlockSheet } from './BlockSheet';
 import { DisconnectSheet } from './DisconnectSheet';
 import type { MemberSheetProps } from './memberSheetProps';
@@ -14,6 +15,7 @@ export function ConnectionMenuSheet({ member, isOpen, onClose }: MemberSheetProp
   const isConnected = useConnectionStatus(member.id).kind === 'connected';
   const [nextSheet, setNextSheet] = useState<'disconnect' | 'report' | 'block' | null>(null);
   const closeNextSheet = () => setNextSheet(null);
+  const reportSubject: ReportSubject = { member, target: { type: 'user', memberId: member.id } };
 
   const connectedActions: MenuAction[] = [
     {
@@ -52,6 +54,10 @@ export function ConnectionMenuSheet({ member, isOpen, onClose }: MemberSheetProp
       <DisconnectSheet
         member={member}
         isOpen={nextSheet === 'disconnect'}
+        onClose={closeNextSheet}
+      />
+      <ReportSheet
+        subject={nextSheet === 'report' ? reportSubject : null}
         onClose={closeNextSheet}
       />
       <BlockSheet member={member} isOpen={nextSheet === 'block'} onClose={closeNextSheet} />

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { BlockedMemberView } from '../../../domain/contract/connections';
-import { useSetBlocked } from '../../hooks/connections/useSetBlocked';
+import { unblockMember } from '../../controllers/connections/blockController';
+import { useAction } from '../../hooks/api/useAction';
 import { ConfirmSheet } from '../Common/ConfirmSheet';
 import type { SheetProps } from '../Common/Sheet';
 
@@ -9,7 +10,9 @@ type UnblockSheetProps = Pick<SheetProps, 'isOpen' | 'onClose'> & { block: Block
 
 export function UnblockSheet({ block, ...sheetProps }: UnblockSheetProps) {
   const { t } = useTranslation();
-  const { mutate, isPending, disabledReason } = useSetBlocked(sheetProps.onClose);
+  const { mutate, isPending, disabledReason } = useAction(unblockMember, {
+    onSuccess: sheetProps.onClose,
+  });
   const name = block.member?.displayName ?? t('connections.unblock.unnamedMember');
 
   return (
@@ -21,7 +24,7 @@ export function UnblockSheet({ block, ...sheetProps }: UnblockSheetProps) {
       tone="brand"
       isBusy={isPending}
       disabledReason={disabledReason}
-      onConfirm={() => mutate({ memberId: block.memberId, blocked: false })}
+      onConfirm={() => mutate(block.memberId)}
     />
   );
 }
