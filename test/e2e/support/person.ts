@@ -34,7 +34,7 @@ export async function createPerson(browser: Browser, options: DeviceOptions, cus
   const pushToken = randomUUID();
   const localStorage = [
     { name: PUSH_TOKEN_STORAGE_KEY, value: pushToken },
-    ...(customToken ? [await createStoredSession(customToken)] : []),
+    ...(customToken ? await createStoredSession(customToken) : []),
   ];
   const context = await browser.newContext({
     ...options,

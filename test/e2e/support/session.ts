@@ -1,10 +1,11 @@
 import { FIREBASE_OPTIONS } from '../../../dev/project';
 import { signInFromNode } from '../../support/signInFromNode';
 
-/** Returns the localStorage entry from which Firebase Auth restores a session. */
+/** Returns the localStorage entries from which Firebase Auth and the app restore a session. */
 export async function createStoredSession(customToken: string) {
-  return {
-    name: `firebase:authUser:${FIREBASE_OPTIONS.apiKey}:[DEFAULT]`,
-    value: JSON.stringify(await signInFromNode(customToken)),
-  };
+  const user = await signInFromNode(customToken);
+  return [
+    { name: `firebase:authUser:${FIREBASE_OPTIONS.apiKey}:[DEFAULT]`, value: JSON.stringify(user) },
+    { name: 'lastUserId', value: user.uid },
+  ];
 }
