@@ -6,8 +6,7 @@ import {
 } from '../contract/discover';
 import { fromDayNumber, toDayNumber, type Day, type DayRange } from '../days';
 import { MAX_RANGE_DAYS } from '../limits';
-import { rankMatches } from './rankMatches';
-import type { Candidate, Search, Stay } from './types';
+import type { RankedMatch, Search } from './types';
 
 /** Returns the range that `nearbyDatesCount` counts, within `today` and `MAX_RANGE_DAYS`. */
 export function widenRange({ startDate, endDate }: DayRange, today: Day): DayRange {
@@ -23,22 +22,18 @@ export function widenRange({ startDate, endDate }: DayRange, today: Day): DayRan
   return { startDate: fromDayNumber(firstDay), endDate: fromDayNumber(lastDay) };
 }
 
-export function widenStays({ stays, today }: Search): Stay[] {
-  return stays.map((stay) => ({ cityId: stay.cityId, ...widenRange(stay, today) }));
-}
-
 /** Runs each suggested variant of an empty `search`, so a count equals what that variant shows. */
 export function countSuggestions(
   scope: DiscoverScope,
   search: Search,
-  candidates: Candidate[],
+  findMatches: (variant: Search) => RankedMatch[],
 ): SearchSuggestions {
-  const countMatches = (changes: Partial<Search>) =>
-    rankMatches({ ...search, ...changes }, candidates).length;
+  const countMatches = (changes: Partial<Search>) => findMatches({ ...search, ...changes }).length;
 
+  const widenedStays = search.stays.map((stay) => ({ ...stay, ...widenRange(stay, search.today) }));
   const filtersWithLocals = { ...search.filters, includeLocals: true };
   return {
-    nearbyDatesCount: scope.kind === 'city' ? countMatches({ stays: widenStays(search) }) : 0,
+    nearbyDatesCount: scope.kind === 'city' ? countMatches({ stays: widenedStays }) : 0,
     unfilteredCount: countMatches({ filters: DEFAULT_DISCOVER_FILTERS }),
     localCount: scope.kind === 'visitors' ? 0 : countMatches({ filters: filtersWithLocals }),
   };

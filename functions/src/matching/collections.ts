@@ -8,8 +8,8 @@ export type IndexContext = Pick<ServerContext, 'db' | 'now'>;
 /** `matchIndexPages/{cityId}_{pageNumber}`. `entries` must be exempt from Firestore's indexes. */
 export interface IndexPageDocument {
   cityId: string;
-  /** Encoded entries by member id. Absent if the page was created by removing a pruned entry. */
-  entries?: Record<string, string>;
+  /** One encoded entry for each member. An array is faster to read than a map by member id. */
+  entries: string[];
   /** Only used to choose a page. It can be too high until the next prune recounts it. */
   entryCount: number;
 }

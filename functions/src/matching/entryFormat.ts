@@ -16,7 +16,7 @@ import {
 /*
  * An entry describes one member in one city:
  *
- *   entry  = version|isLocal|trip;trip;...|traits
+ *   entry  = version|memberId|isLocal|trip;trip;...|traits
  *   trip   = startDate,endDate,type,seekingCompanions,audience
  *   traits = birthDate,gender,isVerified,interests,travelStyle,language,language,...
  *
@@ -26,25 +26,30 @@ import {
  */
 const FORMAT_VERSION = '1';
 
-export function encodeEntry({ traits, localCityId, trips }: Candidate, cityId: string): string {
+export function encodeEntry({ id, traits, localCityId, trips }: Candidate, cityId: string): string {
   // Sorted so that equal data gives an equal entry, which lets the writer skip it.
   const encodedTrips = trips
     .filter((trip) => trip.cityId === cityId)
     .map(encodeTrip)
     .sort();
   const isLocal = encodeFlag(localCityId === cityId);
-  return [FORMAT_VERSION, isLocal, encodedTrips.join(';'), encodeTraits(traits)].join('|');
+  return [FORMAT_VERSION, id, isLocal, encodedTrips.join(';'), encodeTraits(traits)].join('|');
 }
 
 /** `entry` must have passed `isEntryActive`, which checks its version. */
-export function decodeEntry(entry: string, memberId: string, cityId: string): Candidate {
-  const [, isLocal, trips = '', traits = ''] = entry.split('|');
+export function decodeEntry(entry: string, cityId: string): Candidate {
+  const [, id = '', isLocal, trips = '', traits = ''] = entry.split('|');
   return {
-    id: memberId,
+    id,
     traits: decodeTraits(traits),
     localCityId: decodeFlag(isLocal) ? cityId : null,
     trips: splitTrips(trips).map((trip) => decodeTrip(trip, cityId)),
   };
+}
+
+export function decodeMemberId(entry: string): string {
+  const [, memberId = ''] = entry.split('|', 2);
+  return memberId;
 }
 
 /**
@@ -52,7 +57,7 @@ export function decodeEntry(entry: string, memberId: string, cityId: string): Ca
  * dates, so that a search can skip most of a page without decoding it.
  */
 export function isEntryActive(entry: string, firstDay: number, lastDay = Infinity): boolean {
-  const [version, isLocal, trips = ''] = entry.split('|', 3);
+  const [version, , isLocal, trips = ''] = entry.split('|', 4);
   if (version !== FORMAT_VERSION) return false;
   if (decodeFlag(isLocal)) return true;
   return splitTrips(trips).some((trip) => {

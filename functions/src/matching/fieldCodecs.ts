@@ -37,10 +37,10 @@ export function decodeEnum<Value>(vocabulary: readonly Value[], field: Field): V
   return value;
 }
 
-/** Uses arithmetic because bitwise operators would limit `vocabulary` to 32 values, not 53. */
+/** The bit mask has 32 bits, so `vocabulary` must have at most 32 values. */
 export function encodeSet<Value>(vocabulary: readonly Value[], values: Value[]): string {
   const bitMask = vocabulary.reduce(
-    (mask, value, index) => (values.includes(value) ? mask + 2 ** index : mask),
+    (mask, value, index) => (values.includes(value) ? mask | (1 << index) : mask),
     0,
   );
   return bitMask.toString(RADIX);
@@ -48,5 +48,5 @@ export function encodeSet<Value>(vocabulary: readonly Value[], values: Value[]):
 
 export function decodeSet<Value>(vocabulary: readonly Value[], field: Field): Value[] {
   const bitMask = decodeNumber(field);
-  return vocabulary.filter((_, index) => Math.floor(bitMask / 2 ** index) % 2 === 1);
+  return vocabulary.filter((_, index) => (bitMask & (1 << index)) !== 0);
 }

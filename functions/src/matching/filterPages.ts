@@ -3,8 +3,7 @@ import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { hasGrpcStatus } from '../core/firestore';
 import { getIndexPages, type IndexPageDocument } from './collections';
 
-export type PageEntry = [memberId: string, entry: string];
-type EntrySelector = (entries: PageEntry[], pageId: string) => PageEntry[] | Promise<PageEntry[]>;
+type EntrySelector = (entries: string[], pageId: string) => string[] | Promise<string[]>;
 
 export interface FilterResult {
   /** Pages left as they were, because a member wrote to them during every attempt. */
@@ -49,15 +48,14 @@ async function filterPage(
   const page = snapshot.data();
   if (!page) return;
 
-  const entries = Object.entries(page.entries ?? {});
-  const keptEntries = await selectEntries(entries, reference.id);
-  const entryCount = keptEntries.length;
+  const entries = await selectEntries(page.entries, reference.id);
+  const entryCount = entries.length;
 
   // Unlike a transaction, a precondition protects a concurrent save without blocking it.
   const precondition = { lastUpdateTime: snapshot.updateTime };
   if (entryCount === 0) {
     await reference.delete(precondition);
-  } else if (entryCount !== entries.length || entryCount !== page.entryCount) {
-    await reference.update({ entries: Object.fromEntries(keptEntries), entryCount }, precondition);
+  } else if (entryCount !== page.entries.length || entryCount !== page.entryCount) {
+    await reference.update({ entries, entryCount }, precondition);
   }
 }

@@ -7,6 +7,6 @@ import { filterPages, type FilterResult } from './filterPages';
 export function pruneMatchIndex({ db, now }: IndexContext): Promise<FilterResult> {
   const firstIndexedDay = getFirstIndexedDay(now);
   return filterPages(db, (entries) =>
-    entries.filter(([, entry]) => isEntryActive(entry, firstIndexedDay)),
+    entries.filter((entry) => isEntryActive(entry, firstIndexedDay)),
   );
 }

@@ -2,9 +2,10 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { readDocument, readDocumentsById } from '../core/firestore';
 import { getUsers } from '../members/collections';
-import { buildEntries } from './buildEntries';
+import { buildEntries, getFirstIndexedDay } from './buildEntries';
 import { getIndexPlacements, type IndexContext } from './collections';
-import { filterPages, type FilterResult, type PageEntry } from './filterPages';
+import { decodeMemberId, isEntryActive } from './entryFormat';
+import { filterPages, type FilterResult } from './filterPages';
 import { readIndexState } from './readIndexState';
 import { writeEntries } from './writeEntries';
 
@@ -24,7 +25,7 @@ export async function rebuildMatchIndex(
   }
 
   const { skippedPageIds } = await filterPages(server.db, (entries, pageId) =>
-    selectPlacedEntries(server.db, entries, pageId),
+    selectPlacedEntries(server, entries, pageId),
   );
   return { userCount, skippedPageIds };
 }
@@ -48,15 +49,20 @@ function reindexUser(server: IndexContext, userId: string): Promise<void> {
   });
 }
 
-/** Drops orphans: entries whose member has no placement on this page. */
+/** Keeps the active entries that their member's placements list for this page. */
 async function selectPlacedEntries(
-  db: Firestore,
-  entries: PageEntry[],
+  { db, now }: IndexContext,
+  entries: string[],
   pageId: string,
-): Promise<PageEntry[]> {
-  const memberIds = entries.map(([memberId]) => memberId);
+): Promise<string[]> {
+  const activeEntries = entries.filter((entry) => isEntryActive(entry, getFirstIndexedDay(now)));
+  const memberIds = activeEntries.map(decodeMemberId);
   const documents = await readDocumentsById(getIndexPlacements(db), memberIds);
-  return entries.filter(([memberId]) =>
-    documents.get(memberId)?.placements.some((placement) => placement.pageId === pageId),
+  const placedEntries = new Set(
+    [...documents.values()]
+      .flatMap((document) => document.placements)
+      .filter((placement) => placement.pageId === pageId)
+      .map((placement) => placement.entry),
   );
+  return activeEntries.filter((entry) => placedEntries.has(entry));
 }

@@ -7,7 +7,7 @@ import { requireCityLabel } from '../core/cityLabels';
 import type { MemberContext } from '../core/context';
 import { getCallerToday } from '../core/time';
 import { buildSearch } from './buildSearch';
-import { readCandidatesById } from './readCandidates';
+import { readCandidatesById } from './candidates';
 
 /** Reads the caller's upcoming trips from the index: one read, where `trips` costs up to 20. */
 export async function readCallerRoute(context: MemberContext): Promise<Stay[]> {

@@ -3,13 +3,13 @@ import { VISITOR_WINDOW_DAYS } from '../../../domain/contract/discover';
 import { addDays } from '../../../domain/days';
 import { selectPage } from '../../../domain/matching/paging';
 import { rankMatches } from '../../../domain/matching/rankMatches';
-import { countSuggestions, widenStays } from '../../../domain/matching/suggestions';
+import { countSuggestions } from '../../../domain/matching/suggestions';
 import type { Search } from '../../../domain/matching/types';
 import { requireCityLabel } from '../core/cityLabels';
 import type { MemberContext } from '../core/context';
 import { getCallerToday } from '../core/time';
 import { buildSearch } from './buildSearch';
-import { readCandidates } from './readCandidates';
+import { decodeCandidates, readIndexPages } from './candidates';
 import { readMatchCards } from './readMatchCards';
 import { readCallerRoute } from './routes';
 
@@ -18,14 +18,15 @@ export async function searchMatches(
   input: ParsedInput<'searchMatches'>,
 ): Promise<Output<'searchMatches'>> {
   const search = await resolveSearch(context, input);
-  const [candidates, route] = await Promise.all([
-    // The suggestions for an empty result also need the travelers on nearby dates.
-    readCandidates(context.db, widenStays(search)),
+  const [indexPages, route] = await Promise.all([
+    readIndexPages(context.db, search.stays),
     // The route scope shows every shared city as an overlap, so it has no "also on your route".
     input.scope.kind === 'route' ? [] : readCallerRoute(context),
   ]);
 
-  const matches = rankMatches(search, candidates);
+  const findMatches = (variant: Search) =>
+    rankMatches(variant, decodeCandidates(indexPages, variant.stays));
+  const matches = findMatches(search);
   const page = selectPage(matches, input.cursor);
   const staysElsewhere = route.filter((stay) =>
     search.stays.every(({ cityId }) => cityId !== stay.cityId),
@@ -36,7 +37,7 @@ export async function searchMatches(
     nextCursor: page.nextCursor,
     travelerCount: matches.length - localCount,
     localCount,
-    suggestions: matches.length === 0 ? countSuggestions(input.scope, search, candidates) : null,
+    suggestions: matches.length === 0 ? countSuggestions(input.scope, search, findMatches) : null,
   };
 }
 

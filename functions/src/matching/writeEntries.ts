@@ -19,62 +19,44 @@ interface EntriesUpdate {
   force?: boolean;
 }
 
-interface PageWrite extends Omit<Placement, 'entry'> {
-  entry: string | FieldValue;
-  countChange: number;
-}
-
-interface WritePlan {
-  placements: Placement[];
-  pageWrites: PageWrite[];
-}
-
-/** Makes `update.entries` the member's only entries. It writes nothing if they are unchanged. */
+/** Makes `entries` the member's only entries. It writes nothing if they are unchanged. */
 export async function writeEntries(
-  server: IndexContext,
+  { db, now }: IndexContext,
   transaction: Transaction,
-  update: EntriesUpdate,
+  { memberId, savedPlacements, entries, force = false }: EntriesUpdate,
 ): Promise<void> {
-  const { memberId } = update;
-  const { placements, pageWrites } = await planWrites(server, update);
-  if (pageWrites.length === 0) return;
+  // An inactive entry may have been pruned from its page and subtracted from the count already.
+  const isActive = ({ entry }: Placement) => isEntryActive(entry, getFirstIndexedDay(now));
+  const reusablePlacements = force ? [] : savedPlacements.filter(isActive);
 
-  // Each merge touches only this member's key, so writers of one page do not conflict.
-  for (const { cityId, pageId, entry, countChange } of pageWrites) {
-    transaction.set(
-      getIndexPages(server.db).doc(pageId),
-      { cityId, entries: { [memberId]: entry }, entryCount: FieldValue.increment(countChange) },
-      { merge: true },
-    );
+  const placements = await Promise.all(
+    [...entries].map(async ([cityId, entry]) => {
+      const saved = reusablePlacements.find((placement) => placement.cityId === cityId);
+      return { cityId, entry, pageId: saved?.pageId ?? (await choosePageId(db, cityId)) };
+    }),
+  );
+  const removals = force ? savedPlacements : subtractPlacements(savedPlacements, placements);
+  const additions = force ? placements : subtractPlacements(placements, savedPlacements);
+  if (removals.length === 0 && additions.length === 0) return;
+
+  // Field transforms need no read of the page, so writers of one page do not conflict.
+  const mergePage = ({ cityId, pageId }: Placement, transform: FieldValue, countChange: number) => {
+    const fields = { cityId, entries: transform, entryCount: FieldValue.increment(countChange) };
+    transaction.set(getIndexPages(db).doc(pageId), fields, { merge: true });
+  };
+  for (const removal of removals) {
+    mergePage(removal, FieldValue.arrayRemove(removal.entry), isActive(removal) ? -1 : 0);
   }
-  const reference = getIndexPlacements(server.db).doc(memberId);
+  for (const addition of additions) mergePage(addition, FieldValue.arrayUnion(addition.entry), 1);
+
+  const reference = getIndexPlacements(db).doc(memberId);
   if (placements.length > 0) transaction.set(reference, { placements });
   else transaction.delete(reference);
 }
 
-async function planWrites(
-  { db, now }: IndexContext,
-  { savedPlacements, entries, force = false }: EntriesUpdate,
-): Promise<WritePlan> {
-  const plan: WritePlan = { placements: [], pageWrites: [] };
-  const keptPlacements = new Map<string, Placement>();
-
-  for (const saved of savedPlacements) {
-    const isActive = isEntryActive(saved.entry, getFirstIndexedDay(now));
-    if (isActive && entries.has(saved.cityId) && !force) {
-      keptPlacements.set(saved.cityId, saved);
-    } else {
-      // An inactive entry may have been pruned and subtracted from the count already.
-      const countChange = isActive ? -1 : 0;
-      plan.pageWrites.push({ ...saved, entry: FieldValue.delete(), countChange });
-    }
-  }
-
-  for (const [cityId, entry] of entries) {
-    const kept = keptPlacements.get(cityId);
-    const placement = { cityId, entry, pageId: kept?.pageId ?? (await choosePageId(db, cityId)) };
-    plan.placements.push(placement);
-    if (entry !== kept?.entry) plan.pageWrites.push({ ...placement, countChange: kept ? 0 : 1 });
-  }
-  return plan;
+function subtractPlacements(placements: Placement[], others: Placement[]): Placement[] {
+  return placements.filter(
+    ({ pageId, entry }) =>
+      !others.some((other) => other.pageId === pageId && other.entry === entry),
+  );
 }

@@ -3,7 +3,7 @@ import { DEFAULT_DISCOVER_FILTERS } from '../../../domain/contract/discover';
 import { rankMatches } from '../../../domain/matching/rankMatches';
 import type { MemberContext } from '../core/context';
 import { buildSearch } from '../matching/buildSearch';
-import { readCandidates } from '../matching/readCandidates';
+import { decodeCandidates, readIndexPages } from '../matching/candidates';
 import { toMemberSummary } from '../members/memberViews';
 import { readVisibleMembers } from '../members/visibility';
 import { readOwnTrips } from './readVisibleTrips';
@@ -13,9 +13,10 @@ const TOP_TRAVELER_COUNT = 3;
 /** Runs an unfiltered search for each upcoming trip, so a count equals what that search shows. */
 export async function listTripMatches(context: MemberContext): Promise<Output<'listTripMatches'>> {
   const trips = await readOwnTrips(context);
-  const candidates = await readCandidates(context.db, trips);
+  const indexPages = await readIndexPages(context.db, trips);
   const results = trips.map((trip) => {
-    const matches = rankMatches(buildSearch(context, [trip], DEFAULT_DISCOVER_FILTERS), candidates);
+    const search = buildSearch(context, [trip], DEFAULT_DISCOVER_FILTERS);
+    const matches = rankMatches(search, decodeCandidates(indexPages, search.stays));
     const topIds = matches.slice(0, TOP_TRAVELER_COUNT).map((match) => match.memberId);
     return { tripId: trip.id, travelerCount: matches.length, topIds };
   });

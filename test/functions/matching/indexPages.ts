@@ -1,5 +1,6 @@
 import { buildPageId } from '../../../functions/src/matching/choosePage';
 import { getIndexPages } from '../../../functions/src/matching/collections';
+import { decodeMemberId } from '../../../functions/src/matching/entryFormat';
 import { CITY_IDS } from '../support/testServer';
 
 export function getLisbonPage(server, pageNumber) {
@@ -9,5 +10,5 @@ export function getLisbonPage(server, pageNumber) {
 /** Returns the sorted member ids on one of Lisbon's pages. */
 export async function readPageMemberIds(server, pageNumber) {
   const page = await getLisbonPage(server, pageNumber).get();
-  return Object.keys(page.get('entries') ?? {}).sort();
+  return (page.get('entries') ?? []).map(decodeMemberId).sort();
 }

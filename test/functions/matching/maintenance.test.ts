@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { decodeMemberId } from '../../../functions/src/matching/entryFormat';
 import { filterPages } from '../../../functions/src/matching/filterPages';
 import { pruneMatchIndex } from '../../../functions/src/matching/pruneMatchIndex';
 import { rebuildMatchIndex } from '../../../functions/src/matching/rebuildMatchIndex';
@@ -68,7 +69,7 @@ describe('filterPages', () => {
 
     await filterPages(server.db, async (entries) => {
       newcomer ??= await createTraveler(server);
-      return entries.filter(([memberId]) => memberId !== traveler.id);
+      return entries.filter((entry) => decodeMemberId(entry) !== traveler.id);
     });
 
     const expectedIds = [...kept, newcomer].map((member) => member.id);
@@ -103,17 +104,30 @@ describe('rebuildMatchIndex', () => {
   });
 
   test('removes an entry that belongs to no user', async () => {
-    const entry = (await getLisbonPage(server, 0).get()).get('entries')[traveler.id];
-    await getLisbonPage(server, 0).update({ 'entries.orphan': entry });
+    const [entry] = (await getLisbonPage(server, 0).get()).get('entries');
+    await getLisbonPage(server, 0).update({
+      entries: [entry, entry.replace(traveler.id, 'orphan')],
+    });
 
     await rebuildMatchIndex(server);
 
     expect(await readPageMemberIds(server, 0)).toEqual([traveler.id]);
   });
 
+  test("replaces an outdated entry after the member's placements were lost", async () => {
+    await server.db.doc(`matchIndexPlacements/${traveler.id}`).delete();
+    await saveTrip(traveler, { tripId: traveler.tripIds[0], ...AUGUST_RANGE });
+
+    await rebuildMatchIndex(server);
+
+    const viewer = await createMember(server);
+    expect(await searchMemberIds(viewer)).toEqual([]);
+    expect(await searchMemberIds(viewer, AUGUST_RANGE)).toEqual([traveler.id]);
+  });
+
   test('an entry of another format version is ignored until a rebuild', async () => {
     const viewer = await createMember(server);
-    await getLisbonPage(server, 0).update({ entries: { [traveler.id]: '0|1|older layout' } });
+    await getLisbonPage(server, 0).update({ entries: [`0|${traveler.id}|1|older layout`] });
     expect(await searchMemberIds(viewer)).toEqual([]);
 
     await rebuildMatchIndex(server);

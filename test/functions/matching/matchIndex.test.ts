@@ -69,6 +69,16 @@ test("a suspension removes only that member's entry", async () => {
   expect(await readPageMemberIds(server, 0)).toEqual([other.id]);
 });
 
+test('a save at the same time as a suspension leaves no entry', async () => {
+  const member = await createTraveler(server);
+
+  // The save is refused if the suspension commits first.
+  const save = Promise.allSettled([saveTrip(member)]);
+  await Promise.all([save, patchUser(server, member.id, { status: 'suspended' })]);
+
+  expect(await readPageMemberIds(server, 0)).toEqual([]);
+});
+
 test('lifting a suspension restores the entry', async () => {
   const member = await createTraveler(server);
   await patchUser(server, member.id, { status: 'suspended' });

@@ -4,17 +4,26 @@ import { toDayNumber } from '../../../domain/days';
 import type { Candidate, Stay } from '../../../domain/matching/types';
 import { readDocumentsById, readQuery } from '../core/firestore';
 import { getFirstIndexedDay } from './buildEntries';
-import { getIndexPages, getIndexPlacements, type IndexContext } from './collections';
+import {
+  getIndexPages,
+  getIndexPlacements,
+  type IndexContext,
+  type IndexPageDocument,
+} from './collections';
 import { decodeEntry, isEntryActive } from './entryFormat';
 
-/**
- * Returns a superset of the members who match `stays` as travelers or locals. It costs one read
- * for each index page of their cities. No audience or block is applied yet.
- */
-export async function readCandidates(db: Firestore, stays: Stay[]): Promise<Candidate[]> {
+/** Returns every index page of the cities of `stays`. */
+export async function readIndexPages(db: Firestore, stays: Stay[]): Promise<IndexPageDocument[]> {
   const cityIds = [...new Set(stays.map((stay) => stay.cityId))];
-  const cityEntries = await Promise.all(cityIds.map((cityId) => readCity(db, cityId, stays)));
-  return [...mergeEntries(cityEntries.flat()).values()];
+  const cityPages = await Promise.all(
+    cityIds.map((cityId) => readQuery(getIndexPages(db).where('cityId', '==', cityId))),
+  );
+  return cityPages.flat();
+}
+
+/** Returns a superset of the travelers and locals who match `stays`. No audience is applied yet. */
+export function decodeCandidates(pages: IndexPageDocument[], stays: Stay[]): Candidate[] {
+  return [...mergeEntries(pages.flatMap((page) => decodePage(page, stays))).values()];
 }
 
 /** Returns members with their trips in every city, at one read each. No audience is applied yet. */
@@ -23,24 +32,23 @@ export async function readCandidatesById(
   memberIds: string[],
 ): Promise<Map<string, Candidate>> {
   const documents = await readDocumentsById(getIndexPlacements(db), memberIds);
-  const entries = [...documents].flatMap(([memberId, { placements }]) =>
+  const entries = [...documents.values()].flatMap(({ placements }) =>
     placements
       .filter(({ entry }) => isEntryActive(entry, getFirstIndexedDay(now)))
-      .map(({ entry, cityId }) => decodeEntry(entry, memberId, cityId)),
+      .map(({ entry, cityId }) => decodeEntry(entry, cityId)),
   );
   return mergeEntries(entries);
 }
 
-async function readCity(db: Firestore, cityId: string, stays: Stay[]): Promise<Candidate[]> {
+function decodePage({ cityId, entries }: IndexPageDocument, stays: Stay[]): Candidate[] {
   const cityStays = stays.filter((stay) => stay.cityId === cityId);
+  if (cityStays.length === 0) return [];
+
   const firstDay = Math.min(...cityStays.map((stay) => toDayNumber(stay.startDate)));
   const lastDay = Math.max(...cityStays.map((stay) => toDayNumber(stay.endDate)));
-
-  const pages = await readQuery(getIndexPages(db).where('cityId', '==', cityId));
-  return pages
-    .flatMap((page) => Object.entries(page.entries ?? {}))
-    .filter(([, entry]) => isEntryActive(entry, firstDay, lastDay))
-    .map(([memberId, entry]) => decodeEntry(entry, memberId, cityId));
+  return entries
+    .filter((entry) => isEntryActive(entry, firstDay, lastDay))
+    .map((entry) => decodeEntry(entry, cityId));
 }
 
 /** Combines the decoded entries that a member has in different cities into one candidate. */
