@@ -2,6 +2,7 @@ import type { ServerContext } from '../../functions/src/core/context';
 import { findOrCreateAccount } from '../../functions/src/accounts/findOrCreateAccount';
 import { createCommunity, getSeedEmail, type PutMedia } from './community';
 import { seedConnections } from './connections';
+import { seedModeration } from './moderation';
 import { seedProfiles } from './profiles';
 import { seedTrips } from './trips';
 import { seedWall } from './wall';
@@ -16,6 +17,7 @@ export async function seedCommunity(
   await seedTrips(community);
   await seedConnections(community);
   await seedWall(community);
+  await seedModeration(community);
 
   const { referralCode } = await findOrCreateAccount(server, getSeedEmail('maya'));
   return { referralCode };
