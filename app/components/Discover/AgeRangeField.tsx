@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  applyMaxAge,
+  applyMinAge,
+  MAX_SLIDER_AGE,
+  type AgeRange,
+} from '../../utils/discover/filterValues';
+import { Field } from '../Common/Field';
+import { AgeSlider } from './AgeSlider';
+
+type AgeRangeFieldProps = { value: AgeRange; onChange: (range: AgeRange) => void };
+
+export function AgeRangeField({ value, onChange }: AgeRangeFieldProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Field label={t('discover.filters.age')}>
+      <View role="group" aria-label={t('discover.filters.age')}>
+        <AgeSlider
+          label={t('discover.filters.minAge')}
+          age={value.minAge}
+          onChange={(age) => onChange(applyMinAge(value, age))}
+        />
+        <AgeSlider
+          label={t('discover.filters.maxAge')}
+          age={Math.min(value.maxAge, MAX_SLIDER_AGE)}
+          onChange={(age) => onChange(applyMaxAge(value, age))}
+        />
+      </View>
+    </Field>
+  );
+}

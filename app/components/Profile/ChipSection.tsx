@@ -1,0 +1,20 @@
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { IconName } from '../Common/Icon';
+import { SectionHeading } from '../Common/SectionHeading';
+import { sectionStyles } from './sectionStyles';
+
+type ChipSectionProps = { icon: IconName; title: string; children: ReactNode };
+
+/** Renders nothing without `children`. */
+export function ChipSection({ icon, title, children }: ChipSectionProps) {
+  if (Children.toArray(children).length === 0) return null;
+
+  return (
+    <View role="group" aria-label={title} style={sectionStyles.section}>
+      <SectionHeading icon={icon} title={title} />
+      <View style={sectionStyles.chips}>{children}</View>
+    </View>
+  );
+}
