@@ -1,0 +1,39 @@
+import type { Input } from '../../../domain/contract';
+import { callOperation } from '../../services/apiService';
+import { enqueueRefetch } from '../../services/query/inFlightFetches';
+import { updateCachedItems } from '../../services/query/operationCache';
+import { enqueueAward } from '../../stores/awardStore';
+import { getCommentsQueryKey, insertCachedComment } from './commentCache';
+import { getPostQueryKey } from './postCache';
+
+export async function publishComment(input: Input<'createComment'>): Promise<void> {
+  const { postId, commentId, text } = input;
+  const { comment, awardedPoints } = await callOperation('createComment', input);
+  insertCachedComment(postId, comment);
+  // After a lost response the server returns the first attempt, which the draft may have outdated.
+  if (comment.text !== text.trim()) await editComment({ postId, commentId, text });
+
+  enqueueAward({ sourceId: commentId, reason: 'comment', amount: awardedPoints });
+  refetchPostAndComments(postId);
+}
+
+export async function editComment(input: Input<'editComment'>): Promise<void> {
+  await callOperation('editComment', input);
+  updateCachedItems('listComments', (comments) =>
+    comments.map((comment) =>
+      comment.id === input.commentId ? { ...comment, text: input.text, isEdited: true } : comment,
+    ),
+  );
+}
+
+export async function deleteComment({ postId, commentId }: Input<'deleteComment'>): Promise<void> {
+  await callOperation('deleteComment', { postId, commentId });
+  void enqueueRefetch(getPostQueryKey(postId));
+  // The server decides whether a placeholder remains, so the cache is refetched and not edited.
+  await enqueueRefetch(getCommentsQueryKey(postId));
+}
+
+function refetchPostAndComments(postId: string): void {
+  void enqueueRefetch(getPostQueryKey(postId));
+  void enqueueRefetch(getCommentsQueryKey(postId));
+}

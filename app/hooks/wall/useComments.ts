@@ -1,0 +1,27 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+
+import { startPostSync } from '../../controllers/wall/postSync';
+import { completeCommentDraft, getCommentDraft } from '../../stores/commentDraftStore';
+import { usePagedQuery } from '../api/usePagedQuery';
+import { useRefetchOnFocus } from '../api/useRefetchOnFocus';
+
+/** A post's comments. While the screen is focused, they and the post follow the server. */
+export function useComments(postId: string) {
+  const { query, items: comments } = usePagedQuery(
+    'listComments',
+    { postId },
+    { refetchOnMount: 'always' },
+  );
+  useRefetchOnFocus('listComments');
+  useFocusEffect(useCallback(() => startPostSync(postId), [postId]));
+
+  // After a lost response, the list is the first to report that the draft was published.
+  useEffect(() => {
+    const draftId = getCommentDraft(postId)?.commentId;
+    const published = comments.find(({ id }) => id === draftId);
+    if (published) completeCommentDraft(postId, { commentId: published.id, text: published.text });
+  }, [comments, postId]);
+
+  return { query, comments };
+}
