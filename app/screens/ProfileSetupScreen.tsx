@@ -9,6 +9,7 @@ import { ProgressBar } from '../components/Common/ProgressBar';
 import { Screen } from '../components/Common/Screen';
 import { ScrollBody } from '../components/Common/ScrollBody';
 import { ConsentSection } from '../components/ProfileForm/ConsentSection';
+import { ProfilePreviewCard } from '../components/ProfileForm/ProfilePreviewCard';
 import { ProfileSectionPanel } from '../components/ProfileForm/ProfileSectionPanel';
 import { useAccount } from '../hooks/account/useAccount';
 import { useAnnouncement } from '../hooks/common/useAnnouncement';
@@ -52,6 +53,7 @@ export function ProfileSetupScreen() {
       <ProgressBar size="thin" progress={stepNumber / stepCount} label={stepLabel} />
       <FormProvider {...setup.form}>
         <ScrollBody key={section}>
+          <ProfilePreviewCard />
           {section === 'basics' && referredBy !== null && (
             <Notice tone="success" icon="ticket" message={t('profileForm.setup.referred')} />
           )}

@@ -24,7 +24,6 @@ export function WelcomeScreen() {
     <NightBackdrop isStill={isSheetOpen}>
       <FocusedStatusBar style="light" />
       <SafeAreaView style={styles.screen}>
-        {/* The sheet is outside this view, which would consume a tap to dismiss the keyboard. */}
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Appear style={styles.brand}>
             <BrandMark />

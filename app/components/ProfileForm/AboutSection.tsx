@@ -10,7 +10,7 @@ import { TravelCitiesField } from './TravelCitiesField';
 
 export function AboutSection() {
   const { t } = useTranslation();
-  const bio = useProfileField('bio');
+  const { registerInput, ...bio } = useProfileField('bio');
   const languages = useProfileField('languages');
   const interests = useProfileField('interests');
   const travelStyle = useProfileField('travelStyle');
@@ -19,6 +19,7 @@ export function AboutSection() {
   return (
     <>
       <TextField
+        ref={registerInput}
         multiline
         label={t('profileForm.bio.label')}
         placeholder={t('profileForm.bio.placeholder')}

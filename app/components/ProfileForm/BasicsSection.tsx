@@ -13,13 +13,14 @@ import { LockedFieldsSection } from './LockedFieldsSection';
 export function BasicsSection() {
   const { t } = useTranslation();
   const account = useAccount();
-  const displayName = useProfileField('displayName');
+  const { registerInput, ...displayName } = useProfileField('displayName');
   const birthDate = useProfileField('birthDate');
   const gender = useProfileField('gender');
 
   return (
     <>
       <TextField
+        ref={registerInput}
         icon="person-outline"
         label={t('profileForm.name.label')}
         placeholder={t('profileForm.name.placeholder')}

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 
 import { computeAge } from '../../../domain/days';
 import { spacing } from '../../constants/theme';
@@ -62,7 +62,7 @@ export function BirthDateField({ value, error, onChange }: BirthDateFieldProps) 
               placeholder={part}
               value={value[name]}
               inputMode="numeric"
-              autoComplete={`birthdate-${name}`}
+              autoComplete={Platform.select({ native: `birthdate-${name}` as const })}
               selectTextOnFocus
               onChangeText={(text) => changePart(name, index, text)}
               style={styles.part}

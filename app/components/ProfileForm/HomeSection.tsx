@@ -19,7 +19,7 @@ export function HomeSection() {
         label={t('profileForm.homeCity.label')}
         placeholder={t('profileForm.homeCity.placeholder')}
         hint={t('profileForm.homeCity.hint')}
-        value={homeCity.value && `${homeCity.value.name}, ${homeCity.value.country}`}
+        value={homeCity.value && t('trips.cityWithCountry', { ...homeCity.value })}
         error={homeCity.error && t('profileForm.homeCity.required')}
         onPress={() => setIsPickerOpen(true)}
       />

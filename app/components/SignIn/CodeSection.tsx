@@ -23,7 +23,6 @@ function isCodeExhausted(error: Error): boolean {
 export function CodeSection({ flow }: CodeSectionProps) {
   const { t } = useTranslation();
   const { codeRequest, verification } = flow;
-  const email = flow.emailForm.getValues('email').trim();
 
   function changeCode(code: string) {
     if (verification.isPending) return;
@@ -43,7 +42,7 @@ export function CodeSection({ flow }: CodeSectionProps) {
       <View>
         <AppText>{t('signIn.code.intro')}</AppText>
         <AppText color="heading" isBold>
-          {email}
+          {codeRequest.recipient}
         </AppText>
       </View>
       <CodeField value={flow.code} error={getErrorMessage()} onChange={changeCode} />
@@ -61,7 +60,7 @@ export function CodeSection({ flow }: CodeSectionProps) {
           label={t('signIn.code.changeEmail')}
           onPress={flow.showEmailStep}
         />
-        <ResendButton key={codeRequest.resendAt} email={email} codeRequest={codeRequest} />
+        <ResendButton key={codeRequest.resendAt} codeRequest={codeRequest} />
       </View>
     </>
   );

@@ -5,14 +5,16 @@ import type { SignInFlow } from '../../hooks/signIn/useSignIn';
 import { showToast } from '../../services/toastService';
 import { Button } from '../Common/Button';
 
-type ResendButtonProps = { email: string; codeRequest: SignInFlow['codeRequest'] };
+type ResendButtonProps = { codeRequest: SignInFlow['codeRequest'] };
 
-export function ResendButton({ email, codeRequest }: ResendButtonProps) {
+export function ResendButton({ codeRequest }: ResendButtonProps) {
   const { t } = useTranslation();
   const seconds = useCountdown(codeRequest.resendAt);
 
   function resendCode() {
-    codeRequest.mutate(email, { onSuccess: () => showToast(t('signIn.code.resent')) });
+    codeRequest.mutate(codeRequest.recipient, {
+      onSuccess: () => showToast(t('signIn.code.resent')),
+    });
   }
 
   return (

@@ -10,6 +10,8 @@ export function useProfileField<Name extends keyof ProfileFormValues>(name: Name
 
   return {
     value: field.value,
+    /** Lets the form focus an invalid text input, which also scrolls it into view. */
+    registerInput: field.ref,
     error: describeFieldError(fieldState.error),
     onChange: (value: ProfileFormValues[Name]) => {
       // The form revalidates on change only after a submit, not after a step's `trigger`.

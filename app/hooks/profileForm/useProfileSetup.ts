@@ -30,7 +30,7 @@ export function useProfileSetup() {
   );
 
   async function showNextStep() {
-    const isValid = await form.trigger(SECTION_FIELDS[section]);
+    const isValid = await form.trigger(SECTION_FIELDS[section], { shouldFocus: true });
     if (isValid && nextSection) showSection(nextSection);
   }
 

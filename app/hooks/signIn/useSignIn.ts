@@ -56,7 +56,7 @@ export function useSignIn() {
   }
 
   function verifyCode(overrides: { code?: string; referral?: string } = {}) {
-    const email = emailForm.getValues('email');
+    const email = codeRequest.recipient;
     codeRequest.reset();
     verification.mutate({ email, code, referral, attemptId, ...overrides });
   }
