@@ -6,11 +6,11 @@ import { z } from 'zod';
 import { reportFieldsSchema, type ReportTarget } from '../../../domain/contract/safety';
 import type { MemberSummary } from '../../../domain/contract/views';
 import { idSchema } from '../../../domain/schemas/fields';
+import { blockMember } from '../../controllers/connections/blockController';
 import { callOperation } from '../../services/apiService';
 import { showToast } from '../../services/toastService';
 import { useAction } from '../api/useAction';
 import { useDraftForm } from '../common/useDraftForm';
-import { useSetBlocked } from '../connections/useSetBlocked';
 
 export interface ReportSubject {
   target: ReportTarget;
@@ -37,28 +37,24 @@ export function useReportForm(
     shouldBlock: false,
   });
 
-  function finishReport(hasBlocked: boolean): void {
-    clearDraft();
-    onSent(hasBlocked);
-    showToast(t(hasBlocked ? 'safety.report.sentAndBlocked' : 'safety.report.sent'));
-  }
-
-  const block = useSetBlocked(() => finishReport(true));
-  const report = useAction(
-    ({ shouldBlock, ...fields }: ReportFormValues) =>
-      callOperation('createReport', { ...fields, target }),
+  const action = useAction(
+    async ({ shouldBlock, ...fields }: ReportFormValues) => {
+      await callOperation('createReport', { ...fields, target });
+      if (shouldBlock) await blockMember(member.id);
+    },
     {
       onSuccess: (_, { shouldBlock }) => {
-        if (shouldBlock) block.mutate({ memberId: member.id, blocked: true });
-        else finishReport(false);
+        clearDraft();
+        onSent(shouldBlock);
+        showToast(t(shouldBlock ? 'safety.report.sentAndBlocked' : 'safety.report.sent'));
       },
     },
   );
 
   return {
     control: form.control,
-    submitReport: form.handleSubmit((values) => report.mutate(values)),
-    isSending: report.isPending || block.isPending,
-    disabledReason: report.disabledReason,
+    submitReport: form.handleSubmit((values) => action.mutate(values)),
+    isSending: action.isPending,
+    disabledReason: action.disabledReason,
   };
 }
