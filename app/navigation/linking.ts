@@ -14,7 +14,7 @@ const ROOT_SCREENS: Record<AccessLevel, keyof StackParamList> = {
 const SCREEN_PATHS: PathConfigMap<StackParamList> = {
   Welcome: 'welcome',
   ProfileSetup: 'setup',
-  AccountStatus: 'status',
+  AccountStatus: 'account-status',
   Tabs: {
     screens: {
       Discover: 'discover',
