@@ -8,6 +8,7 @@ import { useOwnProfile } from '../../hooks/account/useAccount';
 import { Chip } from '../Common/Chip';
 import { Notice } from '../Common/Notice';
 import { TRIP_APPEARANCE } from '../Trips/tripAppearance';
+import { MemberPostsSection } from '../Wall/MemberPostsSection';
 import { ChipSection } from './ChipSection';
 import { BODY_OVERLAP } from './heroLayout';
 import { IntroSection } from './IntroSection';
@@ -43,6 +44,7 @@ export function ProfileBody({ profile, isOwnProfile }: ProfileBodyProps) {
           />
         ))}
       </ChipSection>
+      <MemberPostsSection memberId={profile.id} />
     </View>
   );
 }

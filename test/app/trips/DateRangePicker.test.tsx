@@ -1,0 +1,46 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { DateRangePicker } from '../../../app/components/Calendar/DateRangePicker';
+import type { DayRange } from '../../../domain/days';
+
+const RANGE = { startDate: '2020-06-10', endDate: '2020-06-20' };
+
+/** Returns the `onChange` mock. */
+function pressDay(endpoint: keyof DayRange, dayOfMonth: string) {
+  const onChange = jest.fn();
+  render(
+    <DateRangePicker
+      value={RANGE}
+      minDate="2020-06-03"
+      initialEndpoint={endpoint}
+      onChange={onChange}
+    />,
+  );
+  fireEvent.press(screen.getByLabelText(dayOfMonth));
+  return onChange;
+}
+
+describe('DateRangePicker', () => {
+  test('a start date before the end keeps the end', () => {
+    expect(pressDay('startDate', '15')).toHaveBeenCalledWith({ ...RANGE, startDate: '2020-06-15' });
+  });
+
+  test('a start date after the end clears the end', () => {
+    expect(pressDay('startDate', '25')).toHaveBeenCalledWith({
+      startDate: '2020-06-25',
+      endDate: '',
+    });
+  });
+
+  test('an end date can equal the start date', () => {
+    expect(pressDay('endDate', '10')).toHaveBeenCalledWith({ ...RANGE, endDate: '2020-06-10' });
+  });
+
+  test('an end date before the start date is not swapped with it', () => {
+    expect(pressDay('endDate', '5')).toHaveBeenCalledWith({ ...RANGE, endDate: '2020-06-05' });
+  });
+
+  test('a day before minDate is disabled', () => {
+    expect(pressDay('startDate', '2')).not.toHaveBeenCalled();
+  });
+});
