@@ -26,7 +26,7 @@ export function ConnectionActions({ connection, list, onAccept }: ConnectionActi
   const navigation = useNavigation();
   const { member, updatedAt } = connection;
   const status = useConnectionStatus(member.id);
-  const { mutate, disabledReason } = useConnectionAction();
+  const { mutate, isPending, variables, disabledReason } = useConnectionAction();
   const sendAction = (action: ConnectionAction) => mutate({ memberId: member.id, action });
 
   if (status.kind === 'incoming') {
@@ -77,6 +77,8 @@ export function ConnectionActions({ connection, list, onAccept }: ConnectionActi
           member={member}
           label={t('connections.actions.message')}
           icon="chatbubble-outline"
+          // The conversation exists only once the server has stored the acceptance.
+          isBusy={isPending && variables.memberId === member.id}
           onPress={() => navigation.navigate('Conversation', { memberId: member.id })}
         />
       )}

@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.control,
     borderTopStartRadius: radii.small,
-    backgroundColor: colors.page,
+    backgroundColor: colors.well,
   },
 });
