@@ -25,6 +25,14 @@ describe('createPost', () => {
     expect(await readLedgerAmounts(author)).toEqual([10]);
   });
 
+  test('a retry that overlaps the first call gives one award', async ({ author }) => {
+    const input = buildPostInput();
+
+    await Promise.all([author.call('createPost', input), author.call('createPost', input)]);
+
+    expect(await readLedgerAmounts(author)).toEqual([10]);
+  });
+
   test('a late retry does not restore a deleted post', async ({ wall, author, postId }) => {
     await wall.deletePost(author, postId);
 
