@@ -19,7 +19,8 @@ export function Segments<Value extends string>(props: TabListProps<Value>) {
 const styles = StyleSheet.create({
   list: { flexDirection: 'row', gap: spacing.sm },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',

@@ -19,11 +19,11 @@ export function MemberName({ member, age, variant = 'row' }: MemberNameProps) {
 
   return (
     <View style={styles.line}>
-      <AppText variant={variant} color="heading" numberOfLines={1} style={styles.name}>
+      <AppText variant={variant} color="heading" numberOfLines={1}>
         {member?.displayName ?? t('common.deletedUser')}
       </AppText>
       {age !== undefined && (
-        <AppText variant={variant} color="heading">
+        <AppText variant={variant} color="heading" style={styles.age}>
           {t('vocabulary.ageSuffix', { age })}
         </AppText>
       )}
@@ -38,6 +38,6 @@ export function MemberName({ member, age, variant = 'row' }: MemberNameProps) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
-  name: { flexShrink: 1 },
+  age: { flexShrink: 0 },
   badge: { marginStart: spacing.xs },
 });
