@@ -96,8 +96,11 @@ service cloud.firestore {
       allow get: if canSeeMember(resource.data.authorId);
     }
 
+    // The state of an unavailable connection would tell a block from a suspension.
     match /connections/{pairId} {
-      allow read: if isApproved() && request.auth.uid in resource.data.memberIds;
+      allow read: if isApproved()
+        && request.auth.uid in resource.data.memberIds
+        && resource.data.isAvailable == true;
     }
 
     match /conversations/{pairId} {

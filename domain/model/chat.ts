@@ -3,10 +3,12 @@ import type { Timestamp } from './timestamp';
 
 export type ConversationState = 'open' | 'ended' | 'unavailable';
 
+export type MessageKind = 'text' | 'image' | 'post' | 'erased';
+
 export interface MessagePreview {
   id: string;
   senderId: string;
-  kind: 'text' | 'image' | 'post' | 'erased';
+  kind: MessageKind;
   excerpt: string;
 }
 
@@ -20,18 +22,21 @@ export interface ConversationDocument {
   lastMessageAt: Timestamp;
 }
 
-/** `conversations/{pairId}/messages/{clientId}`. An erased message has no content in any field. */
-export interface MessageDocument {
-  senderId: string;
+export interface MessageContent {
   body: string;
   imageKey: string | null;
   postId: string | null;
+}
+
+/** `conversations/{pairId}/messages/{clientId}`. An erased message has no content in any field. */
+export interface MessageDocument extends MessageContent {
+  senderId: string;
   sentAt: Timestamp;
 }
 
 /** `conversations/{pairId}/receipts/{uid}`. Both `UpTo` fields hold a message's `sentAt`. */
 export interface ReceiptDocument {
-  deliveredUpTo: Timestamp;
+  deliveredUpTo?: Timestamp;
   seenUpTo?: Timestamp;
   seenAt?: Timestamp;
 }

@@ -1,5 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { EMPTY_MESSAGE_CONTENT } from '../../../domain/chat';
+import type { MessagePreview } from '../../../domain/model/chat';
 import type { ServerContext } from '../core/context';
 import { readDocument } from '../core/firestore';
 import { queueMediaRemoval } from '../core/media';
@@ -21,12 +23,14 @@ export async function eraseMessage(
   const message = await readDocument(messageReference, transaction);
   if (!message) return;
 
-  transaction.update(messageReference, { body: '', imageKey: null, postId: null });
+  transaction.update(messageReference, { ...EMPTY_MESSAGE_CONTENT });
   if (preview?.id === messageId) {
-    transaction.update(conversationReference, {
-      lastMessage: { ...preview, kind: 'erased', excerpt: '' },
-    });
+    transaction.update(conversationReference, { lastMessage: toErasedPreview(preview) });
   }
   if (message.imageKey)
     queueMediaRemoval(server, transaction, message.senderId, [message.imageKey]);
+}
+
+export function toErasedPreview(preview: MessagePreview): MessagePreview {
+  return { ...preview, kind: 'erased', excerpt: '' };
 }
