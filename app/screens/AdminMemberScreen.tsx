@@ -13,14 +13,16 @@ import { Screen } from '../components/Common/Screen';
 import { ScrollBody } from '../components/Common/ScrollBody';
 import { SectionHeading } from '../components/Common/SectionHeading';
 import { SkeletonCards } from '../components/Common/SkeletonCards';
-import { useAdminSync } from '../hooks/admin/useAdminSync';
 import { useOperationQuery } from '../hooks/api/useOperationQuery';
 import type { ScreenProps } from '../navigation/types';
 
 export function AdminMemberScreen({ navigation, route }: ScreenProps<'AdminMember'>) {
   const { t } = useTranslation();
-  const query = useOperationQuery('getMember', { memberId: route.params.memberId });
-  useAdminSync();
+  const query = useOperationQuery(
+    'getMember',
+    { memberId: route.params.memberId },
+    { staleTime: 0 },
+  );
 
   const missingState = (
     <EmptyState

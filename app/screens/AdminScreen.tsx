@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AuditLogList } from '../components/Admin/AuditLogList';
@@ -8,8 +8,8 @@ import { QueueCountStrip } from '../components/Admin/QueueCountStrip';
 import { QueueList } from '../components/Admin/QueueList';
 import { Screen } from '../components/Common/Screen';
 import { UnderlineTabs } from '../components/Common/UnderlineTabs';
+import { startAdminSync } from '../controllers/admin/adminSync';
 import type { Decision } from '../controllers/admin/decisions';
-import { useAdminSync } from '../hooks/admin/useAdminSync';
 import { useFormSheet } from '../hooks/admin/useFormSheet';
 import { useOperationQuery } from '../hooks/api/useOperationQuery';
 import type { ScreenProps } from '../navigation/types';
@@ -22,7 +22,7 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>) {
   const { data: counts } = useOperationQuery('getQueueCounts', {});
   // The sheet lives here because its card can leave the list while it is open.
   const { subject: decision, openSheet, sheetProps } = useFormSheet<Decision>();
-  useAdminSync();
+  useEffect(() => startAdminSync(), []);
 
   const tabOptions = TABS.map((value) => ({
     value,
@@ -41,6 +41,7 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>) {
     <Screen
       title={t('admin.title')}
       subtitle={t('admin.subtitle')}
+      offlineDetail={t('admin.offline')}
       onBack={() => navigation.goBack()}
     >
       <QueueCountStrip counts={counts} onSelect={setTab} />

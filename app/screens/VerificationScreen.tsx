@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { BadgeBenefitsPanel } from '../components/Verification/BadgeBenefitsPanel';
 import { IdCheckForm } from '../components/Verification/IdCheckForm';
 import { VerificationLayout } from '../components/Verification/VerificationLayout';
 import { useAccount } from '../hooks/account/useAccount';
@@ -17,5 +18,10 @@ export function VerificationScreen() {
     if (isSubmitted) deleteDraft(ID_CHECK_DRAFT_KEY);
   }, [isSubmitted]);
 
-  return hasMedia && !isSubmitted ? <IdCheckForm /> : <VerificationLayout />;
+  if (hasMedia && !isSubmitted) return <IdCheckForm />;
+  return (
+    <VerificationLayout>
+      {isSubmitted && <BadgeBenefitsPanel status={verification} />}
+    </VerificationLayout>
+  );
 }

@@ -18,7 +18,7 @@ type IdPhotoFrameProps = {
   onPress: () => void;
 };
 
-const PLACEHOLDER_ICONS = { document: 'card-outline', selfie: 'person-outline' } as const;
+const PLACEHOLDER_ICONS = { document: 'id-card-outline', selfie: 'person-outline' } as const;
 
 export function IdPhotoFrame({ kind, mediaKey, disabled, onPress }: IdPhotoFrameProps) {
   const { t } = useTranslation();

@@ -1,9 +1,18 @@
-import { collection, limit, onSnapshot, orderBy, query } from 'firebase/firestore';
+import {
+  collection,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  type QuerySnapshot,
+  type Timestamp,
+} from 'firebase/firestore';
 
 import type { AdminOperationName } from '../../../domain/contract';
 import { getServices } from '../../services/appServices';
 import { keepListening } from '../../services/firebase/keepListening';
 import { invalidateOperations } from '../../services/query/operationCache';
+import { queryClient } from '../../services/query/queryClient';
 
 export const ADMIN_QUERIES: AdminOperationName[] = [
   'getQueueCounts',
@@ -36,20 +45,28 @@ const CHANGE_SIGNALS: ChangeSignal[] = [
   { path: 'adminActions', timeField: 'createdAt', invalidates: ADMIN_QUERIES },
 ];
 
+/** A change this recent may have happened after the console's first fetch. */
+const RECENT_CHANGE_MS = 10_000;
+
 /** Keeps the console live at the cost of one document a signal. Returns a function that stops. */
 export function startAdminSync(): () => void {
-  invalidateOperations(...ADMIN_QUERIES);
   const unsubscribers = CHANGE_SIGNALS.map(listenForChanges);
-  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  return () => {
+    for (const unsubscribe of unsubscribers) unsubscribe();
+    for (const name of ADMIN_QUERIES) queryClient.removeQueries({ queryKey: [name] });
+  };
 }
 
 function listenForChanges({ path, timeField, invalidates }: ChangeSignal): () => void {
   const { firestore } = getServices().firebase;
   const newestDocument = query(collection(firestore, path), orderBy(timeField, 'desc'), limit(1));
+  const recentSince = Date.now() - RECENT_CHANGE_MS;
   let isInitialSnapshot = true;
 
-  function handleSnapshot(): void {
-    if (!isInitialSnapshot) invalidateOperations(...invalidates);
+  function handleSnapshot({ docs }: QuerySnapshot): void {
+    const changedAt = docs[0]?.get(timeField) as Timestamp | null | undefined;
+    const isRecent = (changedAt?.toMillis() ?? 0) > recentSince;
+    if (!isInitialSnapshot || isRecent) invalidateOperations(...invalidates);
     isInitialSnapshot = false;
   }
   return keepListening((onError) => onSnapshot(newestDocument, handleSnapshot, onError));
