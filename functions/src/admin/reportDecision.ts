@@ -44,7 +44,8 @@ export async function planReportResolution(
       await outcome.apply?.();
       transaction.update(reference, {
         status: resolution === 'dismiss' ? 'dismissed' : 'actioned',
-        purgeAt: addDaysToTimestamp(context.now, RETENTION_DAYS),
+        // Counted from the copy's creation, because the original may have been deleted then.
+        purgeAt: addDaysToTimestamp(report.createdAt, RETENTION_DAYS),
       });
     },
   };

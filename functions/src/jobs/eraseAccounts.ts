@@ -1,6 +1,7 @@
 import type { UserDocument } from '../../../domain/model/user';
 import { eraseAccountRecords } from '../accounts/eraseAccountRecords';
 import { getSuspensions } from '../admin/collections';
+import { eraseChatData } from '../chat/eraseChatData';
 import { eraseConnectionData } from '../connections/eraseConnectionData';
 import type { ServerContext } from '../core/context';
 import { getDailyUsage } from '../core/dailyQuota';
@@ -27,6 +28,7 @@ async function eraseAccount(server: ServerContext, user: UserDocument): Promise<
   await eraseTripData(server, user.id);
   await eraseWallData(server, user.id);
   await eraseConnectionData(server, user.id);
+  await eraseChatData(server, user.id);
   await eraseModerationData(server, user.id);
   await queueMediaErasure(server, user.id);
   await deleteMatches(getDailyUsage(db).where('userId', '==', user.id));

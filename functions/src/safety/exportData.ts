@@ -3,6 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import type { Output } from '../../../domain/contract';
 import { getPartnerId } from '../../../domain/pairs';
 import { DEFAULT_NOTIFICATION_SETTINGS } from '../../../domain/push';
+import { exportChatData } from '../chat/exportChatData';
 import { getBlocks, queryConnectionsOfMember } from '../connections/collections';
 import type { AccountContext } from '../core/context';
 import { readDocument, readQuery } from '../core/firestore';
@@ -17,10 +18,11 @@ import { getFeedback, getIdChecks, getReports } from './collections';
 /** Returns what the caller stored. It omits others' words, and blocks and reports against them. */
 export async function exportData(context: AccountContext): Promise<Output<'exportData'>> {
   const { db, caller, now } = context;
-  const [account, trips, connections, wall, safety] = await Promise.all([
+  const [account, trips, connections, chats, wall, safety] = await Promise.all([
     exportAccount(context),
     readQuery(getTrips(db).where('userId', '==', caller.id)),
     exportConnections(context),
+    exportChatData(context, caller.id),
     exportWallData(context, caller.id),
     exportSafetyData(context),
   ]);
@@ -29,6 +31,7 @@ export async function exportData(context: AccountContext): Promise<Output<'expor
     ...account,
     trips: trips.map(toTripView),
     ...connections,
+    ...chats,
     ...wall,
     ...safety,
   });

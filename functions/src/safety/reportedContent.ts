@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { getMessageKind } from '../../../domain/chat';
 import type { ContentState } from '../../../domain/contract/admin';
 import { getMessages } from '../chat/collections';
 import type { ServerContext } from '../core/context';
@@ -41,9 +42,9 @@ export async function findReportedContent(
       const reference = getMessages(server.db, target.conversationId).doc(target.messageId);
       const message = await readDocument(reference, transaction);
       if (!message) return undefined;
-      const { senderId, body, imageKey, postId } = message;
+      const { senderId, body, imageKey } = message;
       // Members cannot delete a message, so an empty one was removed by an admin.
-      const removedBy = body || imageKey || postId ? null : 'admin';
+      const removedBy = getMessageKind(message) === 'erased' ? 'admin' : null;
       return { authorId: senderId, text: body, imageKeys: imageKey ? [imageKey] : [], removedBy };
     }
   }
