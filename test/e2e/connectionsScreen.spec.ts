@@ -5,15 +5,11 @@ import {
   getButton,
   getSheet,
   getTab,
-  LONG_NAME,
   RIGHT_TO_LEFT_NAME,
-  saveUpcomingTrip,
   sendAction,
   setBlocked,
 } from './support/connections';
-
-const TALLINN_ID = '588409';
-const MEMBER_FUNCTION_URL = '**/member';
+import { abortOperation, buildTrip, LONG_NAME } from './support/trips';
 
 const getCard = (page, name) => page.getByRole('group', { name });
 
@@ -22,13 +18,13 @@ test('an incoming request shows its note and overlap, and a tick once accepted',
   openAppAs,
 }) => {
   const [ana, ben, cleo] = await createNamedMembers(server, 'Ana', LONG_NAME, RIGHT_TO_LEFT_NAME);
-  await Promise.all([ana, ben].map((member) => saveUpcomingTrip(server, member, TALLINN_ID)));
+  for (const member of [ana, ben]) await member.call('saveTrip', buildTrip('Tampere'));
   await sendAction(cleo, 'request', ana, 'مرحبا! هل تريدين زيارة السوق القديم معي يوم السبت؟');
   await sendAction(ben, 'request', ana, 'Up for the bog walk on Saturday?');
   const { page } = await openAppAs(ana.id, '/connections');
   const card = getCard(page, LONG_NAME);
   await expect(card).toContainText('Up for the bog walk on Saturday?');
-  await expect(card).toContainText('6 days together in Tallinn');
+  await expect(card).toContainText('11 days together in Tampere');
   await checkScreen(page, 'connections-incoming');
 
   await getButton(card, `Accept, ${LONG_NAME}`).click();
@@ -60,13 +56,13 @@ test('a failed cancel is rolled back and can be retried', async ({ server, openA
   await expect(getCard(page, 'Ben')).toBeVisible();
   await checkScreen(page, 'connections-outgoing');
   allowError(/net::ERR_FAILED/);
-  await page.route(MEMBER_FUNCTION_URL, (route) => route.abort());
+  const stopAborting = await abortOperation(page, 'updateConnection');
 
   await getButton(page, 'Cancel, Ben').click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await expect(getCard(page, 'Ben')).toBeVisible();
 
-  await page.unroute(MEMBER_FUNCTION_URL);
+  await stopAborting();
   await getButton(page, 'Retry').click();
   await expect(page.getByRole('heading', { name: 'No requests waiting' })).toBeVisible();
   await expect
@@ -156,12 +152,12 @@ test('a list that failed to load can be retried', async ({ server, openAppAs }) 
   const { page, allowError } = await openAppAs(ana.id, '/connections/incoming');
   await expect(page.getByRole('heading', { name: 'No requests right now' })).toBeVisible();
   allowError(/net::ERR_FAILED/);
-  await page.route(MEMBER_FUNCTION_URL, (route) => route.abort());
+  const stopAborting = await abortOperation(page, 'listConnections');
   await getTab(page, 'Connected, 1').click();
   await expect(page.getByRole('heading', { name: "That didn't load" })).toBeVisible();
   await checkScreen(page, 'connections-error');
 
-  await page.unroute(MEMBER_FUNCTION_URL);
+  await stopAborting();
   await getButton(page, 'Retry').click();
 
   await expect(getCard(page, 'Ben')).toBeVisible();

@@ -21,22 +21,26 @@ export async function hasBlock(
 
 export function createBlock(db: Firestore, transaction: Transaction, block: BlockDocument): void {
   transaction.create(getBlockReference(db, block), block);
-  updateBlockLists(db, transaction, block, FieldValue.arrayUnion);
+  updateBlockLists(db, transaction, block, 'arrayUnion');
 }
 
 export function deleteBlock(db: Firestore, transaction: Transaction, key: BlockKey): void {
   transaction.delete(getBlockReference(db, key));
-  updateBlockLists(db, transaction, key, FieldValue.arrayRemove);
+  updateBlockLists(db, transaction, key, 'arrayRemove');
 }
 
 function updateBlockLists(
   db: Firestore,
   transaction: Transaction,
   { blockerId, blockedId }: BlockKey,
-  createTransform: (memberId: string) => FieldValue,
+  transform: 'arrayUnion' | 'arrayRemove',
 ): void {
   const lists = getBlockLists(db);
   const options = { merge: true };
-  transaction.set(lists.doc(blockerId), { blockedIds: createTransform(blockedId) }, options);
-  transaction.set(lists.doc(blockedId), { blockedByIds: createTransform(blockerId) }, options);
+  transaction.set(lists.doc(blockerId), { blockedIds: FieldValue[transform](blockedId) }, options);
+  transaction.set(
+    lists.doc(blockedId),
+    { blockedByIds: FieldValue[transform](blockerId) },
+    options,
+  );
 }

@@ -2,7 +2,7 @@ import type { ServerContext } from '../core/context';
 import { readQuery } from '../core/firestore';
 import { getBlockLists } from '../members/collections';
 import { deleteDevicesOfMember } from '../push/devices';
-import { deleteBlock } from './blocks';
+import { deleteBlock, hasBlock } from './blocks';
 import { getBlocks, getConnections, queryConnectionsOfMember } from './collections';
 import { syncPairsOfMember } from './syncPairsOfMember';
 
@@ -18,7 +18,9 @@ export async function eraseConnectionData(server: ServerContext, userId: string)
   const ownBlocks = await readQuery(getBlocks(db).where('blockerId', '==', userId));
   const reverseBlocks = await readQuery(getBlocks(db).where('blockedId', '==', userId));
   for (const block of [...ownBlocks, ...reverseBlocks]) {
-    await db.runTransaction(async (transaction) => deleteBlock(db, transaction, block));
+    await db.runTransaction(async (transaction) => {
+      if (await hasBlock(db, transaction, block)) deleteBlock(db, transaction, block);
+    });
   }
   await getBlockLists(db).doc(userId).delete();
   await deleteDevicesOfMember(server, userId);
