@@ -59,7 +59,12 @@ export function DateRangePicker({
         </View>
       </Field>
       <View style={styles.calendar}>
-        <MonthCalendar range={value} minDate={minDate} onSelectDay={selectDay} />
+        <MonthCalendar
+          range={value}
+          initialDate={value[initialEndpoint] || value.startDate || minDate}
+          minDate={minDate}
+          onSelectDay={selectDay}
+        />
       </View>
     </View>
   );

@@ -40,6 +40,14 @@ describe('DateRangePicker', () => {
     expect(pressDay('endDate', '5')).toHaveBeenCalledWith({ ...RANGE, endDate: '2020-06-05' });
   });
 
+  test('the press after a start date sets the end date', () => {
+    const onChange = pressDay('startDate', '10');
+
+    fireEvent.press(screen.getByLabelText('25'));
+
+    expect(onChange).toHaveBeenLastCalledWith({ ...RANGE, endDate: '2020-06-25' });
+  });
+
   test('a day before minDate is disabled', () => {
     expect(pressDay('startDate', '2')).not.toHaveBeenCalled();
   });

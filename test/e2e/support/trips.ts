@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
-import { format } from 'date-fns/format';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Actor } from '../../../dev/seed/actors';
@@ -91,17 +92,17 @@ export async function selectCity(page: Page, cityName: string) {
   await submitSheet(page, new RegExp(`^${cityName}`));
 }
 
-/** Presses `day` in the open calendar. */
+/** Presses `day` in the open calendar, which must not display a later month. */
 export async function selectDay(page: Page, day: Day) {
-  const calendar = page.getByTestId('calendar');
-  const getCell = (pattern: string) =>
-    calendar.getByRole('button', { name: format(parseISO(day), pattern), exact: true }).last();
+  const sheet = page.getByRole('dialog');
+  const pressButton = (name: string) => sheet.getByRole('button', { name, exact: true }).click();
+  const date = parseISO(day);
+  const title = await sheet.getByRole('heading', { level: 2 }).innerText();
+  let monthCount = differenceInCalendarMonths(date, parse(title, 'MMMM yyyy', date));
 
-  await calendar.getByTestId('btn-year').click();
-  await getCell('yyyy').click();
-  await calendar.getByTestId('btn-month').click();
-  await getCell('MMMM').click();
-  await getCell('d').click();
+  for (; monthCount >= 12; monthCount -= 12) await pressButton('Next year');
+  for (; monthCount > 0; monthCount--) await pressButton('Next month');
+  await pressButton(String(date.getDate()));
 }
 
 export async function selectTripDates(page: Page, { startDate, endDate }: DayRange) {
