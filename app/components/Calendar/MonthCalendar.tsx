@@ -1,13 +1,15 @@
 import { parseISO } from 'date-fns/parseISO';
+import { setDate } from 'date-fns/setDate';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { getCalendars } from 'expo-localization';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import DateTimePicker from 'react-native-ui-datepicker';
+import DateTimePicker, { type CalendarDay } from 'react-native-ui-datepicker';
 
 import type { Day, DayRange } from '../../../domain/days';
-import { colors, radii, sizes, spacing, typography } from '../../constants/theme';
+import { colors, sizes, typography } from '../../constants/theme';
 import { toLocalDay } from '../../utils/formatDates';
+import { DayCell } from './DayCell';
 import { MonthHeader } from './MonthHeader';
 
 type MonthCalendarProps = {
@@ -32,31 +34,30 @@ export function MonthCalendar({ range, initialDate, minDate, onSelectDay }: Mont
     onSelectDayRef.current = onSelectDay;
   });
 
-  // With `allowRangeReset` and either both endpoints or none, `startDate` is the pressed day.
-  const firstDay = range.startDate || range.endDate;
-  const lastDay = range.endDate || range.startDate;
   // expo-localization numbers Sunday as 1, and the picker as 0.
   const firstDayOfWeek = (getCalendars()[0].firstWeekday ?? 1) - 1;
+
+  const renderDay = (cell: CalendarDay) => (
+    <DayCell day={toLocalDay(setDate(month, cell.number))} cell={cell} range={range} />
+  );
 
   return (
     <>
       <MonthHeader month={month} minMonth={startOfMonth(parseISO(minDate))} onChange={setMonth} />
       <DateTimePicker
-        mode="range"
-        allowRangeReset
+        mode="single"
         hideHeader
-        month={month.getMonth()}
-        year={month.getFullYear()}
-        startDate={firstDay ? parseISO(firstDay) : undefined}
-        endDate={lastDay ? parseISO(lastDay) : undefined}
+        // `date` sets the displayed month. The `month` prop is ignored when `year` also changes.
+        date={month}
         minDate={parseISO(minDate)}
-        onChange={({ startDate }) => {
-          if (startDate instanceof Date) onSelectDayRef.current(toLocalDay(startDate));
+        onChange={({ date }) => {
+          if (date instanceof Date) onSelectDayRef.current(toLocalDay(date));
         }}
         firstDayOfWeek={firstDayOfWeek}
         weekdaysFormat="short"
         weekdaysHeight={WEEKDAY_ROW_HEIGHT}
         containerHeight={GRID_HEIGHT}
+        components={{ Day: renderDay }}
         styles={pickerStyles}
       />
     </>
@@ -65,12 +66,5 @@ export function MonthCalendar({ range, initialDate, minDate, onSelectDay }: Mont
 
 const pickerStyles = StyleSheet.create({
   weekday_label: { ...typography.caption, color: colors.hint },
-  day: { borderRadius: radii.control },
-  day_label: { ...typography.reading, color: colors.heading },
-  today: { borderWidth: sizes.border, borderColor: colors.fieldBorder },
   disabled: { opacity: 0.3 },
-  selected: { backgroundColor: colors.info, borderColor: colors.info },
-  selected_label: { ...typography.row, color: colors.onColor },
-  range_fill: { marginVertical: spacing.xxs, backgroundColor: colors.infoWash },
-  range_middle_label: { ...typography.label, color: colors.info },
 });

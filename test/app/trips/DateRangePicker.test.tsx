@@ -48,6 +48,22 @@ describe('DateRangePicker', () => {
     expect(onChange).toHaveBeenLastCalledWith({ ...RANGE, endDate: '2020-06-25' });
   });
 
+  test('the month after December is January of the next year', () => {
+    const onChange = jest.fn();
+    render(
+      <DateRangePicker
+        value={{ startDate: '', endDate: '' }}
+        minDate="2020-12-15"
+        onChange={onChange}
+      />,
+    );
+
+    fireEvent.press(screen.getByLabelText('Next month'));
+    fireEvent.press(screen.getByLabelText('20'));
+
+    expect(onChange).toHaveBeenCalledWith({ startDate: '2021-01-20', endDate: '' });
+  });
+
   test('a day before minDate is disabled', () => {
     expect(pressDay('startDate', '2')).not.toHaveBeenCalled();
   });
