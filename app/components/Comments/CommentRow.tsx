@@ -63,7 +63,7 @@ export function CommentRow({ comment, author, onReply, onOpenMenu }: CommentRowP
             onPress={onReply}
             style={styles.replyButton}
           >
-            <AppText variant="chip" color="hint">
+            <AppText variant="caption" color="hint" isBold>
               {t('comments.reply')}
             </AppText>
           </PressableScale>

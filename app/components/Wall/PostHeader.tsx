@@ -15,8 +15,9 @@ import { PostMetadata } from './PostMetadata';
 
 type PostHeaderProps = { post: PostView };
 
-/** Below this window width, at the default text size, the category chip takes its own line. */
-const MIN_INLINE_CHIP_WIDTH = 350;
+// Window widths in points, at the default text size.
+const MIN_REGULAR_CHIP_WIDTH = 370;
+const MIN_INLINE_CHIP_WIDTH = 310;
 
 export function PostHeader({ post }: PostHeaderProps) {
   const { t } = useTranslation();
@@ -26,9 +27,14 @@ export function PostHeader({ post }: PostHeaderProps) {
   const { author, category } = post;
 
   const isChipInline = width / fontScale >= MIN_INLINE_CHIP_WIDTH;
-  const categoryChip = (
-    <Chip {...CATEGORY_STYLES[category]} label={t(`wall.categories.${category}`)} />
-  );
+  const { icon, tone } = CATEGORY_STYLES[category];
+  const label = t(`wall.categories.${category}`);
+  const categoryChip =
+    width / fontScale >= MIN_REGULAR_CHIP_WIDTH ? (
+      <Chip icon={icon} tone={tone} label={label} />
+    ) : (
+      <Chip size="compact" tone={tone} label={label} />
+    );
   const openProfile = () => navigation.navigate('Profile', { memberId: author.id });
 
   return (

@@ -1,0 +1,101 @@
+import { randomInt } from 'node:crypto';
+
+import { test, type Locator, type Page, type Route } from '@playwright/test';
+
+import type { Actor } from '../../../dev/seed/actors';
+import { createMember } from '../../../dev/seed/factories';
+import { buildCommentInput, buildPostInput } from '../../../dev/seed/wallFactories';
+import { cityIds, getCity } from '../../../domain/cities/cityList';
+import type { Input, OperationName } from '../../../domain/contract';
+import type { ServerContext } from '../../../functions/src/core/context';
+import { getPosts } from '../../../functions/src/wall/collections';
+import { readSignInCode } from './inbox';
+import type { Person } from './person';
+
+export const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausenbergerdorff Jr';
+
+/** The feed is shared by all tests, so each filters it by a city that no other test posts about. */
+async function findUnusedCity(server: ServerContext) {
+  const { parallelIndex, config } = test.info();
+  const citiesPerWorker = Math.floor(cityIds.length / config.workers);
+  while (true) {
+    // Each worker draws from its own indexes, so parallel tests cannot choose the same city.
+    const city = getCity(randomInt(citiesPerWorker) * config.workers + parallelIndex);
+    const posts = await getPosts(server.db).where('city.id', '==', city.id).limit(1).get();
+    if (posts.empty) return city;
+  }
+}
+
+/** Creates Mateo, who posts about `city`, and Hanna, who lives there. */
+export async function createWall(server: ServerContext) {
+  const city = await findUnusedCity(server);
+  const [author, reader] = await Promise.all([
+    createMember(server, { profile: { displayName: 'Mateo' } }),
+    createMember(server, { profile: { displayName: 'Hanna', homeCityId: city.id } }),
+  ]);
+
+  async function createPost(overrides: Partial<Input<'createPost'>> = {}, member: Actor = author) {
+    const { post } = await member.call(
+      'createPost',
+      buildPostInput({ cityId: city.id, ...overrides }),
+    );
+    return post;
+  }
+
+  return { city, author, reader, createPost };
+}
+
+export async function createComment(
+  member: Actor,
+  postId: string,
+  text: string,
+  replyToId?: string,
+) {
+  const { comment } = await member.call(
+    'createComment',
+    buildCommentInput(postId, { text, replyToId }),
+  );
+  return comment;
+}
+
+export function getButton(scope: Page | Locator, name: string) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+/** Locates the post or the comment that contains `text`. */
+export function getArticle(page: Page, text: string) {
+  return page.getByRole('article').filter({ hasText: text });
+}
+
+export function selectMyCities(page: Page) {
+  return page.getByRole('checkbox', { name: 'My cities' }).click();
+}
+
+/** Routes the page's calls of one operation to `handleCall`. Returns a function that stops. */
+export async function interceptOperation(
+  person: Person,
+  operation: OperationName,
+  handleCall: (route: Route) => Promise<void>,
+) {
+  let isActive = true;
+  person.allowError(/net::ERR_FAILED/);
+  await person.page.route('**/member', (route) =>
+    isActive && route.request().postDataJSON()?.data.operation === operation
+      ? handleCall(route)
+      : route.fallback(),
+  );
+  return () => void (isActive = false);
+}
+
+/** The server handles the request, and the app sees a network error. */
+export async function dropResponse(route: Route) {
+  await route.fetch();
+  await route.abort();
+}
+
+export async function signInByEmail(page: Page, email: string) {
+  await getButton(page, 'Continue with email').click();
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await getButton(page, 'Send code').click();
+  await page.getByRole('textbox', { name: 'Sign-in code' }).fill(await readSignInCode(email));
+}
