@@ -98,6 +98,9 @@ test('a lost Publish response retried twice gives one post and one award', async
   );
   await getButton(page, 'Retry').click();
   await secondFailure;
+  await expect(getButton(page, 'Post')).toBeEnabled();
+  // The first toast is still animating out when the second one appears.
+  await expect(getButton(page, 'Retry')).toHaveCount(1);
   stopIntercepting();
   await getButton(page, 'Retry').click();
 

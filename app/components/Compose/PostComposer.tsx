@@ -1,4 +1,4 @@
-import { Controller } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +12,7 @@ import { describeFieldError } from '../../services/errorMessages';
 import { showToast } from '../../services/toastService';
 import { Button } from '../Common/Button';
 import { ChipGroup } from '../Common/ChipGroup';
+import { FieldError } from '../Common/FieldError';
 import { Screen } from '../Common/Screen';
 import { ScrollBody } from '../Common/ScrollBody';
 import { ComposeToolbar } from './ComposeToolbar';
@@ -29,6 +30,8 @@ export function PostComposer({ editedPost, onClose }: PostComposerProps) {
     onClose,
   );
   const { pickPhotos, isPicking } = usePhotoPicker('post', composer.appendPhotos);
+  const { field, fieldState } = useController({ control: form.control, name: 'text' });
+  const textError = describeFieldError(fieldState.error);
 
   function closeComposer() {
     if (hasChanges && !isSubmitting) showToast(t('compose.draftSaved'));
@@ -51,13 +54,16 @@ export function PostComposer({ editedPost, onClose }: PostComposerProps) {
         />
       }
       footer={
-        <ComposeToolbar
-          content={content}
-          isPicking={isPicking}
-          disabled={isSubmitting}
-          onPickPhotos={pickPhotos}
-          onDiscard={hasChanges ? composer.discardDraft : undefined}
-        />
+        <>
+          {!!textError && <FieldError message={textError} />}
+          <ComposeToolbar
+            content={content}
+            isPicking={isPicking}
+            disabled={isSubmitting}
+            onPickPhotos={pickPhotos}
+            onDiscard={hasChanges ? composer.discardDraft : undefined}
+          />
+        </>
       }
     >
       {/* A change made during the request would be lost when the draft is cleared. */}
@@ -73,18 +79,11 @@ export function PostComposer({ editedPost, onClose }: PostComposerProps) {
           onChange={(category) => form.setValue('category', category)}
         />
         <PostCityField city={content.city} onChange={(city) => form.setValue('city', city)} />
-        <Controller
-          control={form.control}
-          name="text"
-          render={({ field, fieldState }) => (
-            <PostTextField
-              value={field.value}
-              placeholder={t(`compose.prompts.${content.category}`)}
-              error={describeFieldError(fieldState.error)}
-              readOnly={isSubmitting}
-              onChangeText={field.onChange}
-            />
-          )}
+        <PostTextField
+          value={field.value}
+          placeholder={t(`compose.prompts.${content.category}`)}
+          readOnly={isSubmitting}
+          onChangeText={field.onChange}
         />
         <PostPhotosField imageKeys={content.imageKeys} onRemove={composer.removePhoto} />
       </ScrollBody>

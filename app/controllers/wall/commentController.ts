@@ -9,12 +9,13 @@ import { getPostQueryKey } from './postCache';
 export async function publishComment(input: Input<'createComment'>): Promise<void> {
   const { postId, commentId, text } = input;
   const { comment, awardedPoints } = await callOperation('createComment', input);
-  insertCachedComment(postId, comment);
   // After a lost response the server returns the first attempt, which the draft may have outdated.
-  if (comment.text !== text.trim()) await editComment({ postId, commentId, text });
+  const isOutdated = comment.text !== text.trim();
+  if (isOutdated) await callOperation('editComment', { postId, commentId, text });
 
+  insertCachedComment(postId, isOutdated ? { ...comment, text, isEdited: true } : comment);
   enqueueAward({ sourceId: commentId, reason: 'comment', amount: awardedPoints });
-  refetchPostAndComments(postId);
+  void refetchPostAndComments(postId);
 }
 
 export async function editComment(input: Input<'editComment'>): Promise<void> {
@@ -28,12 +29,10 @@ export async function editComment(input: Input<'editComment'>): Promise<void> {
 
 export async function deleteComment({ postId, commentId }: Input<'deleteComment'>): Promise<void> {
   await callOperation('deleteComment', { postId, commentId });
-  void enqueueRefetch(getPostQueryKey(postId));
   // The server decides whether a placeholder remains, so the cache is refetched and not edited.
-  await enqueueRefetch(getCommentsQueryKey(postId));
+  await refetchPostAndComments(postId);
 }
 
-function refetchPostAndComments(postId: string): void {
-  void enqueueRefetch(getPostQueryKey(postId));
-  void enqueueRefetch(getCommentsQueryKey(postId));
+async function refetchPostAndComments(postId: string): Promise<void> {
+  await Promise.all([getPostQueryKey(postId), getCommentsQueryKey(postId)].map(enqueueRefetch));
 }

@@ -34,8 +34,13 @@ export function useCommentComposer(postId: string, onSent: (commentId: string) =
     const { commentId, text, replyTo } = latestDraft;
     mutate(
       { postId, commentId, text, replyToId: replyTo?.commentId },
-      { onError: (error) => showFailure(error, sendComment) },
+      { onError: showSendFailure },
     );
+  }
+
+  function showSendFailure(error: Error) {
+    // The draft is gone if only the response was lost and the list already shows the comment.
+    if (getCommentDraft(postId)) showFailure(error, sendComment);
   }
 
   return { draft, sendComment, isSending: isPending, disabledReason };

@@ -1,10 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 
+import { linkPaths } from '../../../domain/links';
 import { startPostSync } from '../../controllers/wall/postSync';
 import { completeCommentDraft, getCommentDraft } from '../../stores/commentDraftStore';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useRefetchOnFocus } from '../api/useRefetchOnFocus';
+import { useSuppressPushes } from '../push/useSuppressPushes';
 
 /** A post's comments. While the screen is focused, they and the post follow the server. */
 export function useComments(postId: string) {
@@ -14,6 +16,7 @@ export function useComments(postId: string) {
     { refetchOnMount: 'always' },
   );
   useRefetchOnFocus('listComments');
+  useSuppressPushes(linkPaths.post(postId));
   useFocusEffect(useCallback(() => startPostSync(postId), [postId]));
 
   // After a lost response, the list is the first to report that the draft was published.

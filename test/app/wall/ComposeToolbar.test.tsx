@@ -1,0 +1,23 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { ComposeToolbar } from '../../../app/components/Compose/ComposeToolbar';
+import '../../../app/locales/i18n';
+import { registerServices } from '../../../app/services/appServices';
+
+const EMPTY_CONTENT = { category: 'tip', text: '', imageKeys: [], city: null };
+
+test('the composer offers photos with a media store', () => {
+  registerServices({ media: {} });
+
+  render(<ComposeToolbar content={EMPTY_CONTENT} />);
+
+  expect(screen.getByRole('button', { name: 'Add photos' })).toBeOnTheScreen();
+});
+
+test('the composer has no photo control without a media store', () => {
+  registerServices({});
+
+  render(<ComposeToolbar content={EMPTY_CONTENT} />);
+
+  expect(screen.queryByRole('button', { name: 'Add photos' })).toBeNull();
+});
