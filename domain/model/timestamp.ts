@@ -14,3 +14,7 @@ export const MICROS_PER_SECOND = 1_000_000;
 export function toEpochMicros({ seconds, nanoseconds }: Timestamp): EpochMicros {
   return seconds * MICROS_PER_SECOND + Math.floor(nanoseconds / 1000);
 }
+
+export function toEpochMs(time: EpochMicros): number {
+  return Math.floor(time / 1000);
+}

@@ -1,3 +1,11 @@
+import { selectListedConversations, selectUnreadCount, useChatStore } from '../../stores/chatStore';
+
+/** The number of conversations that have unread messages. */
 export function useUnreadChatCount(): number {
-  return 0;
+  return useChatStore(
+    (state) =>
+      selectListedConversations(state).filter(
+        ({ partnerId }) => selectUnreadCount(state, partnerId) > 0,
+      ).length,
+  );
 }

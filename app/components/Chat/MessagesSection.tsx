@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { MemberSummary } from '../../../domain/contract/views';
+import { useMessageMenu } from '../../hooks/chat/useMessageMenu';
+import { useTimeline } from '../../hooks/chat/useTimeline';
+import { useSheetSubject } from '../../hooks/connections/useSheetSubject';
+import { PhotoViewer } from '../Common/PhotoViewer';
+import { QueryFallback } from '../Common/QueryFallback';
+import { ScrollBody } from '../Common/ScrollBody';
+import { MediaImage } from '../Media/MediaImage';
+import { FirstMessageSection } from './FirstMessageSection';
+import { MessageBubble } from './MessageBubble';
+import { MessageList } from './MessageList';
+import { MessageMenuSheet } from './MessageMenuSheet';
+import { MessageSkeleton } from './MessageSkeleton';
+
+type MessagesSectionProps = {
+  partnerId: string;
+  /** Null while it is unknown, and for a deleted account. */
+  partner: MemberSummary | null;
+  canSend: boolean;
+};
+
+export function MessagesSection({ partnerId, partner, canSend }: MessagesSectionProps) {
+  const { t } = useTranslation();
+  const { query, items } = useTimeline(partnerId);
+  const {
+    menu,
+    sheetProps: menuProps,
+    openMenu,
+  } = useMessageMenu({ canSend, canReport: partner !== null });
+  const {
+    subject: openImageKey,
+    sheetProps: viewerProps,
+    openSheet: openImage,
+  } = useSheetSubject<string>();
+
+  return (
+    <>
+      {items.length > 0 ? (
+        <MessageList
+          query={query}
+          items={items}
+          renderMessage={(item) => (
+            <MessageBubble
+              item={item}
+              onOpenMenu={() => openMenu(item.message)}
+              onOpenImage={openImage}
+            />
+          )}
+        />
+      ) : (
+        <ScrollBody>
+          <QueryFallback
+            query={query}
+            skeleton={<MessageSkeleton />}
+            empty={canSend && <FirstMessageSection />}
+          />
+        </ScrollBody>
+      )}
+      {menu && <MessageMenuSheet {...menuProps} menu={menu} partner={partner} />}
+      {openImageKey !== null && (
+        <PhotoViewer
+          {...viewerProps}
+          count={1}
+          renderPhoto={() => (
+            <MediaImage
+              mediaKey={openImageKey}
+              label={t('chat.kinds.image')}
+              contentFit="contain"
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        />
+      )}
+    </>
+  );
+}

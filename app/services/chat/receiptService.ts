@@ -1,0 +1,67 @@
+import {
+  doc,
+  getDocFromServer,
+  onSnapshot,
+  serverTimestamp,
+  setDoc,
+  type DocumentSnapshot,
+  type Unsubscribe,
+  type WithFieldValue,
+} from 'firebase/firestore';
+
+import type { ReceiptDocument } from '../../../domain/model/chat';
+import { toEpochMicros, type EpochMicros } from '../../../domain/model/timestamp';
+import type { Receipt } from '../../utils/chat/types';
+import { isPermissionDenied } from '../firebase/isPermissionDenied';
+import { getConversationReference, toTimestamp, type ChatContext } from './conversationService';
+
+export function listenToPartnerReceipt(
+  context: ChatContext,
+  onReceipt: (receipt: Receipt) => void,
+  onError: (error: Error) => void,
+): Unsubscribe {
+  return onSnapshot(
+    getReceiptReference(context, context.partnerId),
+    (snapshot) => {
+      // After an offline cold start, Firestore reports every document as missing.
+      if (snapshot.exists()) onReceipt(toReceipt(snapshot));
+    },
+    onError,
+  );
+}
+
+export async function fetchOwnReceipt(context: ChatContext): Promise<Receipt> {
+  return toReceipt(await getDocFromServer(getReceiptReference(context, context.userId)));
+}
+
+export function writeDeliveredMark(context: ChatContext, sentAt: EpochMicros): Promise<void> {
+  return updateOwnReceipt(context, { deliveredUpTo: toTimestamp(sentAt) });
+}
+
+export function writeSeenMark(context: ChatContext, sentAt: EpochMicros): Promise<void> {
+  return updateOwnReceipt(context, { seenUpTo: toTimestamp(sentAt), seenAt: serverTimestamp() });
+}
+
+/** A denial is not a failure: another device is further ahead, or the conversation is unavailable. */
+async function updateOwnReceipt(
+  context: ChatContext,
+  fields: WithFieldValue<ReceiptDocument>,
+): Promise<void> {
+  try {
+    await setDoc(getReceiptReference(context, context.userId), fields, { merge: true });
+  } catch (error) {
+    if (!isPermissionDenied(error)) throw error;
+  }
+}
+
+function getReceiptReference(context: ChatContext, memberId: string) {
+  return doc(getConversationReference(context), 'receipts', memberId);
+}
+
+function toReceipt(snapshot: DocumentSnapshot): Receipt {
+  const { deliveredUpTo, seenUpTo }: ReceiptDocument = snapshot.data() ?? {};
+  return {
+    deliveredUpTo: deliveredUpTo ? toEpochMicros(deliveredUpTo) : 0,
+    seenUpTo: seenUpTo ? toEpochMicros(seenUpTo) : 0,
+  };
+}

@@ -1,0 +1,40 @@
+import { isToday } from 'date-fns/isToday';
+
+import { getMessageKind } from '../../../domain/chat';
+import type { OverlapSummary } from '../../../domain/contract/discover';
+import type { MessageContent, MessageKind } from '../../../domain/model/chat';
+import { toEpochMs } from '../../../domain/model/timestamp';
+import { collapseWhitespace } from '../../../domain/text';
+import { i18n } from '../../locales/i18n';
+import { formatClockTime, formatDayLabel } from '../formatDates';
+import type { Conversation } from './types';
+
+/** The clock time for today, and the day before that. */
+export function formatConversationTime({ lastMessageAt }: Conversation): string {
+  const time = toEpochMs(lastMessageAt);
+  return isToday(time) ? formatClockTime(time) : formatDayLabel(time);
+}
+
+export function describeLastMessage({ lastMessage, partnerId }: Conversation): string {
+  if (!lastMessage) return i18n.t('chat.preview.newConnection');
+  const text = describeContent(lastMessage.kind, lastMessage.excerpt);
+  return lastMessage.senderId === partnerId ? text : i18n.t('chat.preview.own', { text });
+}
+
+export function describeUnsentMessage(message: MessageContent): string {
+  return describeContent(getMessageKind(message), collapseWhitespace(message.body));
+}
+
+/** "Lisbon · 6 days together" */
+export function describeOverlap({ cities, daysTogether }: OverlapSummary): string {
+  const location = i18n.t('connections.card.cities', {
+    count: cities.length,
+    city: cities[0]?.name,
+  });
+  return i18n.t('chat.overlap', { count: daysTogether, location });
+}
+
+function describeContent(kind: MessageKind, text: string): string {
+  if (kind === 'text') return text;
+  return [i18n.t(`chat.kinds.${kind}`), text].filter(Boolean).join(' · ');
+}
