@@ -9,7 +9,14 @@ import { BlockSheet } from './BlockSheet';
 import { DisconnectSheet } from './DisconnectSheet';
 import type { MemberSheetProps } from './memberSheetProps';
 
-export function ConnectionMenuSheet({ member, isOpen, onClose }: MemberSheetProps) {
+type ConnectionMenuSheetProps = MemberSheetProps & { hasMessageAction?: boolean };
+
+export function ConnectionMenuSheet({
+  member,
+  hasMessageAction = true,
+  isOpen,
+  onClose,
+}: ConnectionMenuSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isConnected = useConnectionStatus(member.id).kind === 'connected';
@@ -17,18 +24,19 @@ export function ConnectionMenuSheet({ member, isOpen, onClose }: MemberSheetProp
   const closeNextSheet = () => setNextSheet(null);
   const reportSubject: ReportSubject = { member, target: { type: 'user', memberId: member.id } };
 
-  const connectedActions: MenuAction[] = [
-    {
-      label: t('connections.actions.message'),
-      icon: 'chatbubble-outline',
-      onPress: () => navigation.navigate('Conversation', { memberId: member.id }),
-    },
-    {
-      label: t('connections.actions.disconnect'),
-      icon: 'person-remove-outline',
-      onPress: () => setNextSheet('disconnect'),
-    },
-  ];
+  const messageAction: MenuAction = {
+    label: t('connections.actions.message'),
+    icon: 'chatbubble-outline',
+    onPress: () => navigation.navigate('Conversation', { memberId: member.id }, { pop: true }),
+  };
+  const disconnectAction: MenuAction = {
+    label: t('connections.actions.disconnect'),
+    icon: 'person-remove-outline',
+    onPress: () => setNextSheet('disconnect'),
+  };
+  const connectedActions = hasMessageAction
+    ? [messageAction, disconnectAction]
+    : [disconnectAction];
   const safetyActions: MenuAction[] = [
     {
       label: t('connections.actions.report'),
