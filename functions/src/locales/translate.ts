@@ -1,11 +1,12 @@
 import { createInstance } from 'i18next';
 
+import legal from '../../../domain/legal/en.json';
 import linkPages from './en/linkPages.json';
 import moderationMail from './en/moderationMail.json';
 import push from './en/push.json';
 import signInMail from './en/signInMail.json';
 
-const en = { linkPages, moderationMail, push, signInMail };
+const en = { legal, linkPages, moderationMail, push, signInMail };
 
 type KeyPath<Tree> = {
   [Key in keyof Tree & string]: Tree[Key] extends string ? Key : `${Key}.${KeyPath<Tree[Key]>}`;
