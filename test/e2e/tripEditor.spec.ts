@@ -120,3 +120,27 @@ test("the server's refusal appears under the dates and keeps the notes", async (
   await expect(page.getByRole('alert')).toHaveText("Start date can't be earlier than today");
   await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('Ferries and forts');
 });
+
+test('a draft left by a lost response does not overwrite the stored trip', async ({
+  createTraveler,
+  openAppAs,
+}) => {
+  const member = await createTraveler('Vera');
+  const { page, allowError } = await openAppAs(member.id, '/trip');
+  await selectCity(page, 'Valletta');
+  await selectTripDates(page, buildRelativeRange(2, 3));
+  allowError(/ERR_FAILED/);
+  await page.route('**/member', async (route) => {
+    if (!route.request().postData()?.includes('"saveTrip"')) return route.fallback();
+    await route.fetch();
+    return route.abort();
+  });
+  await page.getByRole('button', { name: 'Save trip' }).click();
+  await expect(page.getByText("That didn't go through.")).toBeVisible();
+  await page.unroute('**/member');
+
+  await selectCity(page, 'Windhoek');
+  await page.getByRole('button', { name: 'Save trip' }).press('Enter');
+
+  await expect.poll(() => member.call('listUpcomingTrips', {})).toHaveLength(2);
+});

@@ -7,8 +7,6 @@ import { buildDaySegments } from '../../utils/discover/daySegments';
 
 type SharedDaysBarProps = { overlaps: TripOverlap[] };
 
-const BAR_HEIGHT = 6;
-
 /** Decorative: the adjacent text states the dates and the number of shared days. */
 export function SharedDaysBar({ overlaps }: SharedDaysBarProps) {
   const segments = useMemo(() => buildDaySegments(overlaps), [overlaps]);
@@ -29,8 +27,8 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 3, overflow: 'hidden', marginVertical: 6 },
   segment: {
     // Keeps one shared day visible in a 366-day search.
-    minWidth: BAR_HEIGHT,
-    height: BAR_HEIGHT,
+    minWidth: 4,
+    height: 6,
     borderRadius: radii.pill,
     backgroundColor: colors.divider,
   },

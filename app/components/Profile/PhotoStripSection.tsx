@@ -13,7 +13,7 @@ import { sectionStyles } from './sectionStyles';
 
 type PhotoStripSectionProps = { photoKeys: string[] };
 
-const THUMBNAIL_SIZE = 104;
+const THUMBNAIL_SIZE = 114;
 
 export function PhotoStripSection({ photoKeys }: PhotoStripSectionProps) {
   const { t } = useTranslation();

@@ -4,11 +4,13 @@ import { useState } from 'react';
 import type { TripView } from '../../../domain/contract/trips';
 import { encodeIssue, OperationError } from '../../../domain/errors';
 import { showFailure } from '../../services/errorMessages';
+import { invalidateOperations } from '../../services/query/operationCache';
 import type { CitySearch } from '../../utils/discover/activeSearch';
 import { useOperationMutation } from '../api/useOperationMutation';
 import { useDraftForm } from '../common/useDraftForm';
 import { TRIP_DEPENDENT_OPERATIONS, upsertCachedTrip } from './tripCache';
 import { createTripFormSchema, type TripFormValues } from './tripFormSchema';
+import { useUpcomingTrips } from './useUpcomingTrips';
 
 export interface TripFormSource {
   /** The trip to edit. Without it the form creates a trip. */
@@ -30,21 +32,31 @@ export function useTripForm(source: TripFormSource, onSaved: (trip: TripView) =>
   const schema = createTripFormSchema(source.savedTrip?.startDate);
   const { form, hasDraft, clearDraft } = useDraftForm(getDraftKey(source), schema, initialValues);
   const [isDraftRestored, setIsDraftRestored] = useState(hasDraft);
+  const upcomingTrips = useUpcomingTrips().data ?? [];
 
   const { mutate, isPending, disabledReason } = useOperationMutation('saveTrip', {
-    invalidates: TRIP_DEPENDENT_OPERATIONS,
     isErrorInline: true,
     onSuccess(trip) {
       upsertCachedTrip(trip);
       clearDraft();
     },
     onError: showSaveError,
+    // A call that failed in transit may still have stored the trip.
+    onSettled: () => invalidateOperations(...TRIP_DEPENDENT_OPERATIONS),
   });
 
   const submitForm = form.handleSubmit(({ city, ...fields }) => {
+    if (wouldOverwriteOtherTrip(fields.tripId, city.id)) form.setValue('tripId', randomUUID());
+    const input = { ...fields, tripId: form.getValues('tripId'), cityId: city.id };
     // Unlike the hook's `onSuccess`, this one is skipped if the editor has been closed.
-    mutate({ ...fields, cityId: city.id }, { onSuccess: onSaved });
+    mutate(input, { onSuccess: onSaved });
   });
+
+  /** After a lost response, the draft of a new trip has the `tripId` of a stored one. */
+  function wouldOverwriteOtherTrip(tripId: string, cityId: string): boolean {
+    if (source.savedTrip) return false;
+    return upcomingTrips.some((trip) => trip.id === tripId && trip.city.id !== cityId);
+  }
 
   function showSaveError(error: Error): void {
     const refusal = error instanceof OperationError ? error.details : null;

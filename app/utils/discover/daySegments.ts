@@ -8,7 +8,7 @@ interface DaySegment {
 }
 
 /** More one-day segments than this are too narrow to distinguish on a 320-point screen. */
-const MAX_DAILY_SEGMENTS = 14;
+const MAX_DAILY_SEGMENTS = 21;
 
 /**
  * Splits the searched days into shared and unshared segments: one per day for a short search, and
