@@ -19,9 +19,5 @@ export function VerificationScreen() {
   }, [isSubmitted]);
 
   if (hasMedia && !isSubmitted) return <IdCheckForm />;
-  return (
-    <VerificationLayout>
-      {isSubmitted && <BadgeBenefitsPanel status={verification} />}
-    </VerificationLayout>
-  );
+  return <VerificationLayout>{isSubmitted && <BadgeBenefitsPanel />}</VerificationLayout>;
 }

@@ -10,11 +10,11 @@ import { MediaImage } from '../Media/MediaImage';
 
 type EvidencePhotosProps = {
   mediaKeys: string[];
-  /** One for each key, shown under its photo. */
+  /** One for each key. Captioned photos are larger and are not cropped. */
   captions?: string[];
 };
 
-/** Thumbnails, three across, that open in the zoomable viewer. */
+/** Thumbnails that open in the zoomable viewer. */
 export function EvidencePhotos({ mediaKeys, captions }: EvidencePhotosProps) {
   const { t } = useTranslation();
   const [viewer, setViewer] = useState({ isOpen: false, initialIndex: 0 });
@@ -27,9 +27,13 @@ export function EvidencePhotos({ mediaKeys, captions }: EvidencePhotosProps) {
           key={mediaKey}
           aria-label={captions?.[index] ?? t('admin.openPhoto', { position: index + 1 })}
           onPress={() => setViewer({ isOpen: true, initialIndex: index })}
-          style={styles.cell}
+          style={[styles.cell, captions && styles.captionedCell]}
         >
-          <MediaImage mediaKey={mediaKey} contentFit="contain" style={styles.thumbnail} />
+          <MediaImage
+            mediaKey={mediaKey}
+            contentFit={captions ? 'contain' : 'cover'}
+            style={styles.thumbnail}
+          />
           {captions && (
             <AppText variant="caption" color="hint" align="center">
               {captions[index]}
@@ -56,6 +60,7 @@ export function EvidencePhotos({ mediaKeys, captions }: EvidencePhotosProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
-  cell: { width: '33.33%', gap: spacing.xs, padding: spacing.xs },
+  cell: { width: '25%', padding: spacing.xs },
+  captionedCell: { width: '33.33%', gap: spacing.xs },
   thumbnail: { aspectRatio: 1, borderRadius: radii.control, backgroundColor: colors.divider },
 });

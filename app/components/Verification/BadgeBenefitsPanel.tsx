@@ -6,21 +6,21 @@ import { Row } from '../Common/Row';
 import { VerifiedBadge } from '../Common/VerifiedBadge';
 import { MemberAvatar } from '../Members/MemberAvatar';
 
-type BadgeBenefitsPanelProps = { status: 'pending' | 'verified' };
-
-export function BadgeBenefitsPanel({ status }: BadgeBenefitsPanelProps) {
+export function BadgeBenefitsPanel() {
   const { t } = useTranslation();
-  const { id } = useAccount();
+  const { id, verification } = useAccount();
   const { displayName, photoKeys } = useOwnProfile();
 
   return (
     <Panel>
-      <Row
-        leading={<MemberAvatar member={{ id, displayName, photoKey: photoKeys[0] ?? null }} />}
-        title={displayName}
-        titleAccessory={<VerifiedBadge />}
-        subtitle={t(`verification.benefits.preview.${status}`)}
-      />
+      {verification === 'verified' && (
+        <Row
+          leading={<MemberAvatar member={{ id, displayName, photoKey: photoKeys[0] ?? null }} />}
+          title={displayName}
+          titleAccessory={<VerifiedBadge />}
+          subtitle={t('verification.benefits.preview')}
+        />
+      )}
       <Row
         icon="search"
         tone="info"
