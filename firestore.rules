@@ -149,6 +149,11 @@ service cloud.firestore {
           return next is timestamp && previous <= next && next <= request.time;
         }
 
+        function hasValidSeenAt() {
+          let previous = resource == null ? null : resource.data.get('seenAt', null);
+          return request.resource.data.get('seenAt', null) in [previous, request.time];
+        }
+
         allow read: if isInPair();
         allow create, update: if isCaller(userId)
           && isInPair()
@@ -156,7 +161,7 @@ service cloud.firestore {
           && request.resource.data.keys().hasOnly(['deliveredUpTo', 'seenUpTo', 'seenAt'])
           && isMonotonic('deliveredUpTo')
           && isMonotonic('seenUpTo')
-          && isMonotonic('seenAt');
+          && hasValidSeenAt();
       }
     }
   }

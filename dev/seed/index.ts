@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../functions/src/core/context';
 import { findOrCreateAccount } from '../../functions/src/accounts/findOrCreateAccount';
+import { seedChats } from './chats';
 import { createCommunity, getSeedEmail, type PutMedia } from './community';
 import { seedConnections } from './connections';
 import { seedModeration } from './moderation';
@@ -17,6 +18,7 @@ export async function seedCommunity(
   await seedTrips(community);
   await seedConnections(community);
   await seedWall(community);
+  await seedChats(community);
   await seedModeration(community);
 
   const { referralCode } = await findOrCreateAccount(server, getSeedEmail('maya'));

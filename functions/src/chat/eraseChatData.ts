@@ -11,7 +11,7 @@ import {
   getReceipts,
   queryConversationsOfMember,
 } from './collections';
-import { toErasedPreview } from './eraseMessage';
+import { toErasedPreview } from './previews';
 
 /**
  * Empties a deleted member's messages and previews, and deletes their receipts. A rerun resumes

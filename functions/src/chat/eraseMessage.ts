@@ -1,11 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { EMPTY_MESSAGE_CONTENT } from '../../../domain/chat';
-import type { MessagePreview } from '../../../domain/model/chat';
 import type { ServerContext } from '../core/context';
 import { readDocument } from '../core/firestore';
 import { queueMediaRemoval } from '../core/media';
 import { getConversations, getMessages } from './collections';
+import { toErasedPreview } from './previews';
 
 /**
  * Empties a message, and the conversation's preview if it shows that message. It reads and then
@@ -29,8 +29,4 @@ export async function eraseMessage(
   }
   if (message.imageKey)
     queueMediaRemoval(server, transaction, message.senderId, [message.imageKey]);
-}
-
-export function toErasedPreview(preview: MessagePreview): MessagePreview {
-  return { ...preview, kind: 'erased', excerpt: '' };
 }

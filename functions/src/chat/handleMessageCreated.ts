@@ -1,16 +1,15 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { getMessageKind } from '../../../domain/chat';
 import { linkPaths } from '../../../domain/links';
 import type { ConversationDocument, MessageDocument } from '../../../domain/model/chat';
 import { toEpochMicros } from '../../../domain/model/timestamp';
 import { getPartnerId } from '../../../domain/pairs';
 import type { ServerContext } from '../core/context';
-import { createExcerpt } from '../core/excerpts';
 import { readDocument } from '../core/firestore';
 import { addDaysToTimestamp } from '../core/time';
 import { sendPush } from '../push/sendPush';
 import { getConversations, getMessages, getProcessedMessages } from './collections';
+import { buildPreview } from './previews';
 
 /** Longer than the platform retries an event. */
 const PROCESSED_MESSAGE_TTL_DAYS = 8;
@@ -52,13 +51,12 @@ async function processMessage(
   ]);
   if (!conversation || !message || processed) return null;
 
-  const { senderId, body, sentAt } = message;
+  const { senderId, sentAt } = message;
   const expiresAt = addDaysToTimestamp(now, PROCESSED_MESSAGE_TTL_DAYS);
   transaction.create(processedReference, { expiresAt });
   if (isNewerThanPreview(message, conversation)) {
-    const kind = getMessageKind(message);
     transaction.update(conversationReference, {
-      lastMessage: { id: messageId, senderId, kind, excerpt: createExcerpt(body) },
+      lastMessage: buildPreview(messageId, message),
       lastMessageAt: sentAt,
     });
   }
