@@ -15,18 +15,19 @@ import { useProfileEditor } from '../hooks/profileForm/useProfileEditor';
 import type { ScreenProps } from '../navigation/types';
 import { showToast } from '../services/toastService';
 
-const SECTION_ICONS = {
-  basics: 'person-outline',
-  home: 'home-outline',
-  about: 'sparkles-outline',
-  photos: 'images-outline',
-} as const;
+const SECTIONS = [
+  { name: 'photos', icon: 'images-outline' },
+  { name: 'basics', icon: 'person-outline' },
+  { name: 'home', icon: 'home-outline' },
+  { name: 'about', icon: 'sparkles-outline' },
+] as const;
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const { t } = useTranslation();
   const { status, rejectReason } = useAccount();
   const editor = useProfileEditor();
   const { isPending, isSuccess, disabledReason } = editor.saveAction;
+  const sections = SECTIONS.filter(({ name }) => editor.sections.includes(name));
   const isSaved = isSuccess && !editor.hasDraft;
 
   // An effect, because leaving is intercepted until a render has seen the cleared draft.
@@ -56,13 +57,10 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
             <Notice tone="danger" title={t('accountStatus.reason')} message={rejectReason ?? ''} />
           )}
           {editor.isDraftRestored && <Notice message={t('profileForm.edit.restored')} />}
-          {editor.sections.map((section) => (
-            <Fragment key={section}>
-              <SectionHeading
-                icon={SECTION_ICONS[section]}
-                title={t(`profileForm.sections.${section}`)}
-              />
-              <ProfileSectionPanel section={section} />
+          {sections.map(({ name, icon }) => (
+            <Fragment key={name}>
+              <SectionHeading icon={icon} title={t(`profileForm.sections.${name}`)} />
+              <ProfileSectionPanel section={name} />
             </Fragment>
           ))}
         </ScrollBody>

@@ -28,10 +28,10 @@ export function useSignIn() {
     defaultValues: { email: '' },
   });
 
-  const codeRequest = useCodeRequest(() => {
-    verification.reset();
-    showEmptyCodeStep();
-  });
+  function showEmptyCodeStep() {
+    setCode('');
+    setStep('code');
+  }
 
   const verification = useAction(signInWithCode, {
     isErrorInline: true,
@@ -45,10 +45,10 @@ export function useSignIn() {
     },
   });
 
-  function showEmptyCodeStep() {
-    setCode('');
-    setStep('code');
-  }
+  const codeRequest = useCodeRequest(() => {
+    verification.reset();
+    showEmptyCodeStep();
+  });
 
   function showEmailStep() {
     codeRequest.reset();
