@@ -31,7 +31,10 @@ export function BirthDateField({ value, error, onChange }: BirthDateFieldProps) 
   function changePart(name: DatePartName, index: number, text: string) {
     const parts = updateDateParts(value, name, text);
     onChange(parts);
-    if (isDatePartComplete(name, parts[name])) inputsRef.current[index + 1]?.focus();
+    const isDigitAdded = parts[name].length > value[name].length;
+    if (isDigitAdded && isDatePartComplete(name, parts[name]) && !hasAllDateParts(parts)) {
+      inputsRef.current[index + 1]?.focus();
+    }
   }
 
   // Naming the month exposes a swapped day and month before the date is locked.
@@ -63,7 +66,6 @@ export function BirthDateField({ value, error, onChange }: BirthDateFieldProps) 
               value={value[name]}
               inputMode="numeric"
               autoComplete={Platform.select({ native: `birthdate-${name}` as const })}
-              selectTextOnFocus
               onChangeText={(text) => changePart(name, index, text)}
               style={styles.part}
             />
