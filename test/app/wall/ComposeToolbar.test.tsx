@@ -6,18 +6,19 @@ import { registerServices } from '../../../app/services/appServices';
 
 const EMPTY_CONTENT = { category: 'tip', text: '', imageKeys: [], city: null };
 
-test('the composer offers photos with a media store', () => {
+test('the composer offers photos with a media store', async () => {
   registerServices({ media: {} });
 
   render(<ComposeToolbar content={EMPTY_CONTENT} />);
 
-  expect(screen.getByRole('button', { name: 'Add photos' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Add photos' })).toBeOnTheScreen();
 });
 
-test('the composer has no photo control without a media store', () => {
+test('the composer has no photo control without a media store', async () => {
   registerServices({});
 
   render(<ComposeToolbar content={EMPTY_CONTENT} />);
+  await screen.findByRole('button', { name: 'Discard draft' });
 
   expect(screen.queryByRole('button', { name: 'Add photos' })).toBeNull();
 });
