@@ -23,6 +23,6 @@ export function NewPostsPill(buttonProps: NewPostsPillProps) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', top: spacing.md, alignSelf: 'center' },
+  overlay: { position: 'absolute', top: spacing.xl, alignSelf: 'center' },
   pill: { ...shadows.floating, borderRadius: radii.pill },
 });
