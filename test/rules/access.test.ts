@@ -29,7 +29,8 @@ async function listPermittedClients(path, sendRequest) {
 
 test.each(buildAccessTable(clients.owner.id))(
   '$collectionName admits exactly the expected clients',
-  async ({ path, data, listFilters, allowed }) => {
+  async ({ path, data, prerequisites = {}, listFilters, allowed }) => {
+    await seedDocuments(prerequisites);
     const create = await listPermittedClients(path, (reference) => setDoc(reference, data));
     await seedDocuments({ [path]: data }, { merge: true });
 

@@ -17,16 +17,22 @@ export function buildAccessTable(ownerId) {
     data: { memberIds: sortPair(ownerId, 'partner'), isAvailable: true, state: 'open' },
     listFilters: [where('memberIds', 'array-contains', ownerId), where('isAvailable', '==', true)],
   };
+  const openConversation = {
+    [`conversations/${pairId}`]: pairDocument.data,
+    'users/partner': { status: 'approved' },
+  };
   const serverOnlyPaths = [
     'accountEmails/hash',
     'activity/entry',
     `blockLists/${ownerId}`,
+    `conversations/${pairId}/processedMessages/message`,
     'dailyUsage/day',
     'deviceTokens/token',
     'ipMailUsage/hash',
     'mailboxes/hash',
     'matchIndexPages/page',
     `matchIndexPlacements/${ownerId}`,
+    'mediaErasures/erasure',
     'mediaRemovals/removal',
     'posts/post/comments/comment',
     `posts/post/likes/${ownerId}`,
@@ -49,6 +55,26 @@ export function buildAccessTable(ownerId) {
     { path: 'adminActions/action', ...ownedDocument, allowed: allowReads('admin') },
     { path: `connections/${pairId}`, ...pairDocument, allowed: allowReads('owner') },
     { path: `conversations/${pairId}`, ...pairDocument, allowed: allowReads('owner') },
+    {
+      path: `conversations/${pairId}/messages/message`,
+      data: {
+        senderId: ownerId,
+        body: 'Hi',
+        imageKey: null,
+        postId: null,
+        sentAt: serverTimestamp(),
+      },
+      prerequisites: openConversation,
+      listFilters: [],
+      allowed: { ...allowReads('owner'), create: ['owner'] },
+    },
+    {
+      path: `conversations/${pairId}/receipts/${ownerId}`,
+      data: { seenAt: serverTimestamp() },
+      prerequisites: openConversation,
+      listFilters: [],
+      allowed: { ...allowReads('owner'), create: ['owner'], update: ['owner'] },
+    },
     {
       path: `users/${ownerId}`,
       data: { id: ownerId },
