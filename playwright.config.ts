@@ -5,6 +5,7 @@ import { getStackUrl, usesDevStack } from './test/e2e/support/stack';
 
 export default defineConfig({
   testDir: 'test/e2e',
+  globalTeardown: './test/e2e/support/checkIndexes.ts',
   fullyParallel: true,
   workers: 2,
   retries: 0,

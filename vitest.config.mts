@@ -9,7 +9,10 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['test/{rules,functions,dev}/**/*.test.ts'],
+          // Files share no state, and importing the server anew for each doubles the run time.
+          isolate: false,
           globalSetup: 'test/support/emulatorSetup.ts',
+          setupFiles: 'test/support/checkIndexesAfterFile.ts',
           // The Firestore emulator can hold a contended lock for 30 seconds.
           testTimeout: 60_000,
           hookTimeout: 60_000,
