@@ -29,6 +29,7 @@ import { TripEditorScreen } from '../screens/TripEditorScreen';
 import { VerificationScreen } from '../screens/VerificationScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useAccountStore } from '../stores/accountStore';
+import { stackScreenOptions } from './stackScreenOptions';
 import { TabNavigator } from './TabNavigator';
 import type { StackParamList } from './types';
 
@@ -43,7 +44,7 @@ export function StackNavigator({ accessLevel }: StackNavigatorProps) {
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={stackScreenOptions}
       screenLayout={({ route, navigation, children }) => (
         // A link can replace the params of the open screen. The key then resets its state.
         <ErrorBoundary

@@ -24,7 +24,7 @@ export function usePendingLink(navigation: Navigation): void {
 function openTarget(navigation: Navigation, { kind, id }: LinkTarget): void {
   if (kind === 'post') navigation.navigate('Post', { postId: id });
   if (kind === 'member') navigation.navigate('Profile', { memberId: id });
-  if (kind === 'chat') navigation.navigate('Conversation', { memberId: id });
+  if (kind === 'chat') navigation.navigate('Conversation', { memberId: id }, { pop: true });
   if (kind === 'connections' && id === 'incoming') {
     navigation.navigate('Tabs', { screen: 'Connections', params: { list: id } }, { pop: true });
   }
