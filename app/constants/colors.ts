@@ -27,7 +27,7 @@ export const colors = {
   divider: '#E9ECEF',
   outline: '#D9DEE3',
   fieldBorder: '#87929E',
-  ownBubble: '#DEECFF',
+  ownBubble: '#E1EEFF',
   transparent: 'transparent',
 
   night: '#16213E',

@@ -1,5 +1,5 @@
-import { Screen } from '../components/Common/Screen';
+import { LegalDocument } from '../components/Legal/LegalDocument';
 
 export function GuidelinesScreen() {
-  return <Screen title="Guidelines">{null}</Screen>;
+  return <LegalDocument name="guidelines" />;
 }

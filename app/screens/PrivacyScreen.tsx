@@ -1,5 +1,5 @@
-import { Screen } from '../components/Common/Screen';
+import { LegalDocument } from '../components/Legal/LegalDocument';
 
 export function PrivacyScreen() {
-  return <Screen title="Privacy">{null}</Screen>;
+  return <LegalDocument name="privacy" />;
 }

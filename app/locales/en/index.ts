@@ -1,3 +1,4 @@
+import legal from '../../../domain/legal/en.json';
 import accountStatus from './accountStatus.json';
 import activity from './activity.json';
 import admin from './admin.json';
@@ -12,7 +13,6 @@ import discover from './discover.json';
 import errors from './errors.json';
 import feedback from './feedback.json';
 import languages from './languages.json';
-import legal from './legal.json';
 import navigation from './navigation.json';
 import photos from './photos.json';
 import points from './points.json';
