@@ -34,7 +34,7 @@ test('the first step explains each missing or refused value', async ({ openAppAs
   await expect(page.getByRole('alert')).toHaveText([
     'Please fill this in.',
     'You need to be 18 or older to join Wayfellow.',
-    'Choose one.',
+    'Choose a gender option.',
   ]);
   await checkScreen(page, 'setup-basics-errors');
 });

@@ -49,6 +49,8 @@ test('a suspended person can sign out from the menu', async ({ server, openAppAs
   await pressButton(page, 'More options');
   await checkScreen(page, 'status-menu');
   await pressButton(page, 'Sign out');
+  await expectHeading(page, 'Sign out?');
+  await pressButton(page, 'Sign out');
 
   await expectHeading(page, 'Wayfellow');
 });

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { signOut } from '../../controllers/session/sessionController';
 import { IconButton } from '../Common/IconButton';
 import { MenuSheet, type MenuAction } from '../Common/MenuSheet';
+import { SignOutSheet } from '../Settings/SignOutSheet';
 
 type AccountMenuProps = { variant: 'light' | 'dark' };
 
@@ -13,6 +13,7 @@ export function AccountMenu({ variant }: AccountMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
 
   const actions: MenuAction[] = [
     {
@@ -23,7 +24,7 @@ export function AccountMenu({ variant }: AccountMenuProps) {
     {
       label: t('accountStatus.menu.signOut'),
       icon: 'log-out-outline',
-      onPress: () => void signOut(),
+      onPress: () => setIsSignOutOpen(true),
     },
     {
       label: t('accountStatus.menu.delete'),
@@ -47,6 +48,7 @@ export function AccountMenu({ variant }: AccountMenuProps) {
         actions={actions}
         onClose={() => setIsMenuOpen(false)}
       />
+      <SignOutSheet isOpen={isSignOutOpen} onClose={() => setIsSignOutOpen(false)} />
     </>
   );
 }

@@ -1,12 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { playHaptic } from '../../services/hapticsService';
+import { showToast } from '../../services/toastService';
 import { useDraft } from '../common/useDraft';
 import { findInvalidSection, SECTION_FIELDS, type SectionName } from './profileSections';
 import { useProfileForm } from './useProfileForm';
 
 /** Presents the profile form one section at a time. The current step is part of the draft. */
 export function useProfileSetup() {
+  const { t } = useTranslation();
   const { form, sections, saveAction } = useProfileForm('profileSetup');
   const { draft: storedSection, setDraft: storeSection } = useDraft<SectionName>(
     'profileSetupStep',
@@ -30,8 +33,13 @@ export function useProfileSetup() {
   );
 
   async function showNextStep() {
+    Keyboard.dismiss();
     const isValid = await form.trigger(SECTION_FIELDS[section], { shouldFocus: true });
     if (isValid && nextSection) showSection(nextSection);
+
+    // The gender chips cannot take the focus, and on a small screen their error is out of view.
+    const invalidField = SECTION_FIELDS[section].find((name) => form.getFieldState(name).invalid);
+    if (invalidField === 'gender') showToast(t('profileForm.gender.required'));
   }
 
   return {
