@@ -59,6 +59,9 @@ test('Audit log', async ({ server, openAppAs }) => {
   await selectTab(page, 'IDs');
   const card = await findCard(page, `ID check of ${member.name}`);
   await checkScreen(page, 'admin-ids');
+  await pressButton(card, 'Selfie');
+  await expect(page.getByRole('dialog').getByText('2 of 2')).toBeVisible();
+  await confirmSheet(page, 'Close');
   await pressButton(card, 'Reject');
   await page.getByRole('textbox', { name: 'Note' }).fill('Too blurry to read.');
   await confirmSheet(page, 'Reject ID');

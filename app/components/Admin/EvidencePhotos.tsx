@@ -17,7 +17,9 @@ type EvidencePhotosProps = {
 /** Thumbnails that open in the zoomable viewer. */
 export function EvidencePhotos({ mediaKeys, captions }: EvidencePhotosProps) {
   const { t } = useTranslation();
-  const [viewer, setViewer] = useState({ isOpen: false, initialIndex: 0 });
+  // A key instead of an index, so the viewer closes if the list recycles this card for another case.
+  const [openKey, setOpenKey] = useState<string | null>(null);
+  const openIndex = mediaKeys.findIndex((mediaKey) => mediaKey === openKey);
   if (mediaKeys.length === 0) return null;
 
   return (
@@ -26,7 +28,7 @@ export function EvidencePhotos({ mediaKeys, captions }: EvidencePhotosProps) {
         <PressableScale
           key={mediaKey}
           aria-label={captions?.[index] ?? t('admin.openPhoto', { position: index + 1 })}
-          onPress={() => setViewer({ isOpen: true, initialIndex: index })}
+          onPress={() => setOpenKey(mediaKey)}
           style={[styles.cell, captions && styles.captionedCell]}
         >
           <MediaImage
@@ -42,9 +44,10 @@ export function EvidencePhotos({ mediaKeys, captions }: EvidencePhotosProps) {
         </PressableScale>
       ))}
       <PhotoViewer
-        {...viewer}
+        isOpen={openIndex >= 0}
+        initialIndex={Math.max(openIndex, 0)}
         count={mediaKeys.length}
-        onClose={() => setViewer({ ...viewer, isOpen: false })}
+        onClose={() => setOpenKey(null)}
         renderPhoto={(index) => (
           <MediaImage
             mediaKey={mediaKeys[index] ?? ''}

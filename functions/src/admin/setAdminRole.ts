@@ -5,6 +5,7 @@ import type { ServerContext } from '../core/context';
 import { readQuery } from '../core/firestore';
 import { getUsers } from '../members/collections';
 import { updateUser, type UserChanges } from '../members/updateUser';
+import { ignoreMissingAuthRecord } from '../safety/deleteAccount';
 import { getAdminActions } from './collections';
 
 /**
@@ -49,6 +50,7 @@ export async function setAdminRole(
     return user;
   });
 
-  await auth.setCustomUserClaims(previousUser.id, { role });
+  // Sign-in restores a missing Auth record together with its claim.
+  await auth.setCustomUserClaims(previousUser.id, { role }).catch(ignoreMissingAuthRecord);
   return previousUser.role !== role;
 }
