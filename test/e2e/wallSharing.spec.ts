@@ -20,7 +20,6 @@ test('a copied link opens the post from a cold start, with a way back', async ({
   const link = await authorPage.evaluate(() => navigator.clipboard.readText());
 
   const { page } = await openAppAs(reader.id, link);
-  await page.getByRole('link', { name: /^Open/ }).click();
   await expect(getArticle(page, post.text)).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(page.getByRole('tab', { name: 'Wall' })).toBeVisible();
