@@ -8,7 +8,7 @@ export function FirstMessageSection() {
   return (
     <>
       <EmptyState
-        icon="hand-right-outline"
+        icon="chatbubble-ellipses-outline"
         tone="success"
         title={t('chat.firstMessage.title')}
         message={t('chat.firstMessage.message')}

@@ -56,7 +56,7 @@ async function updateUnreadCount(context: ChatContext, lastMessageAt: EpochMicro
   const unreadCount = lastMessageAt > seenUpTo ? await countUnreadMessages(context, seenUpTo) : 0;
   if (unreadCount > 0) await receiveMessages(context, receipt.deliveredUpTo);
 
-  // If the member opened the conversation meanwhile, the count is stale and the worker repeats it.
+  // If the member opened the conversation meanwhile, the count is stale and the task runs again.
   if (!isSessionCurrent(context) || getReadState(partnerId) !== readState) return;
   updateReadState(partnerId, { unreadCount, countedUpTo: lastMessageAt });
 }

@@ -9,7 +9,9 @@ import { i18n } from '../../locales/i18n';
 import { formatClockTime, formatDayLabel } from '../formatDates';
 import type { Conversation } from './types';
 
-/** The clock time for today, and the day before that. */
+const MAX_NAMED_CITY_COUNT = 2;
+
+/** The clock time if the last message is from today, and its day otherwise. */
 export function formatConversationTime({ lastMessageAt }: Conversation): string {
   const time = toEpochMs(lastMessageAt);
   return isToday(time) ? formatClockTime(time) : formatDayLabel(time);
@@ -27,10 +29,10 @@ export function describeUnsentMessage(message: MessageContent): string {
 
 /** "Lisbon · 6 days together" */
 export function describeOverlap({ cities, daysTogether }: OverlapSummary): string {
-  const location = i18n.t('connections.card.cities', {
-    count: cities.length,
-    city: cities[0]?.name,
-  });
+  const location =
+    cities.length <= MAX_NAMED_CITY_COUNT
+      ? cities.map(({ name }) => name).join(', ')
+      : i18n.t('chat.overlapCities', { total: cities.length });
   return i18n.t('chat.overlap', { count: daysTogether, location });
 }
 
