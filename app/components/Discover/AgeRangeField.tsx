@@ -19,12 +19,12 @@ export function AgeRangeField({ value, onChange }: AgeRangeFieldProps) {
     <Field label={t('discover.filters.age')}>
       <View role="group" aria-label={t('discover.filters.age')}>
         <AgeSlider
-          label={t('discover.filters.minAge')}
+          bound="minAge"
           age={value.minAge}
           onChange={(age) => onChange(applyMinAge(value, age))}
         />
         <AgeSlider
-          label={t('discover.filters.maxAge')}
+          bound="maxAge"
           age={Math.min(value.maxAge, MAX_SLIDER_AGE)}
           onChange={(age) => onChange(applyMaxAge(value, age))}
         />

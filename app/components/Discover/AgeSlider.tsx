@@ -5,15 +5,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_AGE } from '../../../domain/limits';
 import { colors, sizes, spacing } from '../../constants/theme';
-import { MAX_SLIDER_AGE } from '../../utils/discover/filterValues';
+import { MAX_SLIDER_AGE, type AgeRange } from '../../utils/discover/filterValues';
 import { AppText } from '../Common/AppText';
 import { IconButton } from '../Common/IconButton';
 
-type AgeSliderProps = { label: string; age: number; onChange: (age: number) => void };
+type AgeSliderProps = { bound: keyof AgeRange; age: number; onChange: (age: number) => void };
 
 /** The step buttons set an exact age and make the control operable by keyboard. */
-export function AgeSlider({ label, age, onChange }: AgeSliderProps) {
+export function AgeSlider({ bound, age, onChange }: AgeSliderProps) {
   const { t } = useTranslation();
+  const label = t(`discover.filters.${bound}`);
   // A drag calls `onChange` only on release, because each change starts a search.
   const [draggedAge, setDraggedAge] = useState<number | null>(null);
   const displayedAge = draggedAge ?? age;
@@ -63,8 +64,8 @@ export function AgeSlider({ label, age, onChange }: AgeSliderProps) {
         onSlidingStart={() => setDraggedAge(age)}
         onValueChange={handleValueChange}
         onSlidingComplete={finishDrag}
-        minimumTrackTintColor={colors.brand}
-        maximumTrackTintColor={colors.outline}
+        minimumTrackTintColor={bound === 'maxAge' ? colors.brand : colors.outline}
+        maximumTrackTintColor={bound === 'minAge' ? colors.brand : colors.outline}
         thumbTintColor={colors.brand}
         style={styles.slider}
       />

@@ -13,9 +13,11 @@ type FilterBarProps = {
   filters: DiscoverFilters;
   /** Undefined until the search has a result. */
   resultLabel: string | undefined;
+  /** False for the visitors search, which ignores `includeLocals`. */
+  hasLocalsChip: boolean;
 };
 
-export function FilterBar({ filters, resultLabel }: FilterBarProps) {
+export function FilterBar({ filters, resultLabel, hasLocalsChip }: FilterBarProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasSuspendedFilters = useDiscoverStore(
@@ -42,12 +44,14 @@ export function FilterBar({ filters, resultLabel }: FilterBarProps) {
           isSelected={filters.verifiedOnly}
           onPress={() => updateFilters({ verifiedOnly: !filters.verifiedOnly })}
         />
-        <ChoiceChip
-          icon="home-outline"
-          label={t('discover.filters.locals')}
-          isSelected={filters.includeLocals}
-          onPress={() => updateFilters({ includeLocals: !filters.includeLocals })}
-        />
+        {hasLocalsChip && (
+          <ChoiceChip
+            icon="home-outline"
+            label={t('discover.filters.locals')}
+            isSelected={filters.includeLocals}
+            onPress={() => updateFilters({ includeLocals: !filters.includeLocals })}
+          />
+        )}
       </ChipRow>
       {hasSuspendedFilters && (
         <ActionNotice

@@ -53,7 +53,11 @@ export function MatchListSection({ upcomingTrips }: MatchListSectionProps) {
           onPress={() => navigation.navigate('TripEditor')}
         />
       )}
-      <FilterBar filters={filters} resultLabel={resultLabel} />
+      <FilterBar
+        filters={filters}
+        resultLabel={resultLabel}
+        hasLocalsChip={search.kind !== 'visitors'}
+      />
       <SectionHeading
         icon="people-outline"
         title={resultLabel ?? t('discover.results.pending')}

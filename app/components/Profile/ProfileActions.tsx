@@ -43,7 +43,9 @@ export function ProfileActions({ member, isOwnProfile }: ProfileActionsProps) {
         <Button
           label={t('connections.actions.message')}
           icon="chatbubble-outline"
-          onPress={() => navigation.navigate('Conversation', { memberId: member.id })}
+          onPress={() =>
+            navigation.navigate('Conversation', { memberId: member.id }, { pop: true })
+          }
           style={styles.primary}
         />
       )}
