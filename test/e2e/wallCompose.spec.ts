@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { createMember } from '../../dev/seed/factories';
 import { TEXT_LIMITS } from '../../domain/limits';
 import { checkScreen, expect, test } from './support';
+import { signInByMail } from './support/signUpSteps';
 import {
   createWall,
   dropResponse,
@@ -10,7 +11,6 @@ import {
   getButton,
   interceptOperation,
   selectMyCities,
-  signInByEmail,
 } from './support/wall';
 
 const getPostInput = (page) => page.getByRole('textbox', { name: 'Your post' });
@@ -148,14 +148,14 @@ test('a draft with a photo survives an expired sign-in, for its author only', as
     for (const key of authKeys) localStorage.removeItem(key);
   });
   await page.goto('/');
-  await signInByEmail(page, otherMember.user.email);
+  await signInByMail(page, otherMember.user.email);
   await openComposer(page);
   await expect(getPostInput(page)).toHaveValue('');
 
   await page.goto('/settings');
-  await getButton(page, 'Sign out').click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
   await getButton(page.getByRole('dialog'), 'Sign out').click();
-  await signInByEmail(page, author.user.email);
+  await signInByMail(page, author.user.email);
   await openComposer(page);
   await expect(getPostInput(page)).toHaveValue('Only for my eyes');
   await expect(getButton(page, 'Remove photo 1')).toBeVisible();

@@ -1,6 +1,7 @@
 import { createMember, patchUser } from '../../dev/seed/factories';
 import { checkScreen, expect, test } from './support';
-import { createWall, getArticle, getButton, signInByEmail } from './support/wall';
+import { signInByMail } from './support/signUpSteps';
+import { createWall, getArticle, getButton } from './support/wall';
 
 const getUnavailableHeading = (page) =>
   page.getByRole('heading', { name: 'This post is not available' });
@@ -33,7 +34,7 @@ test('a link opened while signed out leads to the post after sign-in', async ({
   const post = await createPost();
   const { page } = await openApp(`/post/${post.id}`);
 
-  await signInByEmail(page, reader.user.email);
+  await signInByMail(page, reader.user.email);
 
   await expect(getArticle(page, post.text)).toBeVisible();
 });

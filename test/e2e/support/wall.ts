@@ -9,7 +9,6 @@ import { cityIds, getCity } from '../../../domain/cities/cityList';
 import type { Input, OperationName } from '../../../domain/contract';
 import type { ServerContext } from '../../../functions/src/core/context';
 import { getPosts } from '../../../functions/src/wall/collections';
-import { readSignInCode } from './inbox';
 import type { Person } from './person';
 
 export const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausenbergerdorff Jr';
@@ -91,11 +90,4 @@ export async function interceptOperation(
 export async function dropResponse(route: Route) {
   await route.fetch();
   await route.abort();
-}
-
-export async function signInByEmail(page: Page, email: string) {
-  await getButton(page, 'Continue with email').click();
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await getButton(page, 'Send code').click();
-  await page.getByRole('textbox', { name: 'Sign-in code' }).fill(await readSignInCode(email));
 }
