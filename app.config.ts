@@ -69,6 +69,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    // Android would mirror the English interface on a phone set to a right-to-left language.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-location',
       {

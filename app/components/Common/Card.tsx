@@ -1,6 +1,7 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import { colors, radii, shadows, spacing } from '../../constants/theme';
+import { Group } from './Group';
 import { PressableScale } from './PressableScale';
 
 type CardProps = Pick<ViewProps, 'role' | 'aria-label' | 'testID' | 'style' | 'children'> & {
@@ -9,7 +10,7 @@ type CardProps = Pick<ViewProps, 'role' | 'aria-label' | 'testID' | 'style' | 'c
 };
 
 export function Card({ onPress, style, ...viewProps }: CardProps) {
-  if (!onPress) return <View {...viewProps} style={[styles.card, style]} />;
+  if (!onPress) return <Group {...viewProps} style={[styles.card, style]} />;
   return <PressableScale {...viewProps} onPress={onPress} style={[styles.card, style]} />;
 }
 

@@ -38,7 +38,8 @@ export function NextPageFooter({ query }: NextPageFooterProps) {
   }
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       color={colors.brand}
       style={styles.footer}
     />

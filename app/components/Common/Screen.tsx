@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../../constants/theme';
@@ -12,6 +12,8 @@ import { TopBar, type TopBarProps } from './TopBar';
 type ScreenProps = TopBarProps & {
   offlineDetail?: string;
   statusBarStyle?: 'light' | 'dark';
+  /** Set if the inputs are in a ScrollBody, which adds its own inset for the keyboard. */
+  isForm?: boolean;
   /** Pinned above the keyboard and the home indicator. */
   footer?: ReactNode;
   children: ReactNode;
@@ -24,6 +26,7 @@ type ScreenProps = TopBarProps & {
 export function Screen({
   offlineDetail,
   statusBarStyle = 'dark',
+  isForm = false,
   footer,
   children,
   ...topBarProps
@@ -33,6 +36,7 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView
+      enabled={!isForm}
       behavior="padding"
       // The keyboard covers the bottom inset that the footer or the content already pads.
       keyboardVerticalOffset={-insets.bottom}
@@ -46,7 +50,11 @@ export function Screen({
         </>
       )}
       <View style={styles.content}>{children}</View>
-      {!!footer && <PinnedFooter>{footer}</PinnedFooter>}
+      {!!footer && (
+        <KeyboardStickyView enabled={isForm} offset={{ opened: insets.bottom }}>
+          <PinnedFooter>{footer}</PinnedFooter>
+        </KeyboardStickyView>
+      )}
     </KeyboardAvoidingView>
   );
 }

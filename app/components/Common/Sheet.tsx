@@ -1,11 +1,12 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
 import { AppModal } from './AppModal';
 import { PinnedFooter } from './PinnedFooter';
 import { SheetFrame } from './SheetFrame';
+import { SheetScrollView } from './SheetScrollView';
 
 export type SheetProps = {
   isOpen: boolean;
@@ -43,13 +44,9 @@ export function Sheet({
         {tall ? (
           <View style={[styles.body, styles.tallBody]}>{children}</View>
         ) : (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.body, styles.scrollingBody]}
-          >
+          <SheetScrollView contentStyle={[styles.body, styles.scrollingBody]}>
             {children}
-          </ScrollView>
+          </SheetScrollView>
         )}
         {footer ? (
           <PinnedFooter paddingHorizontal={spacing.xxl}>{footer}</PinnedFooter>

@@ -7,6 +7,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../constants/theme';
+import { useAndroidModalAutoFocus } from '../../hooks/common/useAndroidModalAutoFocus';
 import { useSheetAnimation } from '../../hooks/common/useSheetAnimation';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -25,6 +26,7 @@ export function SheetFrame({ isOpen, title, tall, onClose, onExited, children }:
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const animation = useSheetAnimation({ isOpen, onClose, onExited });
+  useAndroidModalAutoFocus();
 
   return (
     <KeyboardAvoidingView

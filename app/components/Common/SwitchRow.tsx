@@ -31,7 +31,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       <Pressable aria-hidden tabIndex={-1} onPress={toggleValue} style={StyleSheet.absoluteFill} />
       <Switch
         {...THUMB_COLORS}
-        aria-label={title}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={title}
         accessibilityHint={disabledReason}
         value={value}
         onValueChange={toggleValue}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 
 import { playHaptic } from '../../services/hapticsService';
 import { PressableScale } from './PressableScale';
@@ -25,7 +25,8 @@ export function Tab({ label, count, isSelected, onPress, style, children }: TabP
 
   return (
     <PressableScale
-      role="tab"
+      // iOS has no trait for `tab`, so VoiceOver would announce plain text.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={count > 0 ? t('common.labelWithValue', { label, value: count }) : label}
       aria-selected={isSelected}
       onPress={handlePress}

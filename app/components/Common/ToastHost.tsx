@@ -26,6 +26,8 @@ export function ToastHost() {
       // The keyboard, the tab bar and pinned footers occupy the bottom edge.
       position="top-center"
       offset={insets.top + TOP_OFFSET}
+      // The iOS overlay is an accessibility modal, which would hide the screen from VoiceOver.
+      fullWindowOverlay={false}
       animation={ANIMATION}
       icons={ICONS}
       toastOptions={{
