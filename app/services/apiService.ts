@@ -30,16 +30,19 @@ export async function callOperation<Name extends OperationName>(
   // expired sign-in. Refreshing first makes it a network error.
   await caller?.getIdToken();
 
-  try {
-    return (await callable(payload)).data;
-  } catch (error) {
+  const { data } = await callable(payload).catch(async (error: unknown) => {
     const refusal = toOperationError(error);
     // A late answer to an earlier user's call must not sign out the current user.
     if (refusal?.details.reason === 'unauthenticated' && auth.currentUser === caller) {
       await signOut(auth);
     }
     throw refusal ?? error;
-  }
+  });
+
+  // A late result must not reach the stores and caches of the next user.
+  const hasUserChanged = caller && auth.currentUser && caller.uid !== auth.currentUser.uid;
+  if (hasUserChanged) throw new OperationError('unauthenticated');
+  return data;
 }
 
 function buildRequest(operation: OperationName, input: unknown) {

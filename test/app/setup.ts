@@ -18,3 +18,8 @@ jest.mock(
 
 // expo-notifications ships no mock, and importing it fails under the Android preset.
 jest.mock('expo-notifications', () => ({ getDevicePushTokenAsync: jest.fn() }));
+
+// The mock of jest-expo returns undefined from `randomUUID`.
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
+}));

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { OperationError } from '../../../domain/errors';
 import { buildMediaKey, parseMediaKey, type MediaKind } from '../../../domain/media';
 import { getServices } from '../../services/appServices';
+import { getStorageOwner } from '../../services/memberStorage';
 import { compressPhoto } from '../../services/photos/compressPhoto';
 import { deletePhotoFile, getPhotoFileUri, savePhotoFile } from '../../services/photos/photoFiles';
 import { useNetworkStore } from '../../stores/networkStore';
@@ -42,7 +43,10 @@ export function resumeUploads(): void {
  * fails. Keys that are not staged are already in the store and are ignored.
  */
 export async function finishUploads(keys: string[]): Promise<void> {
+  const userId = getStorageOwner();
   await Promise.all(keys.map(uploadPhoto));
+  // After an expired sign-in, the persisted statuses still refer to the files.
+  if (getStorageOwner() !== userId) throw new OperationError('unauthenticated');
   await Promise.all(keys.map(unstagePhoto));
 }
 
@@ -50,8 +54,10 @@ export async function finishUploads(keys: string[]): Promise<void> {
 export async function discardPhoto(key: string): Promise<void> {
   const status = getUploadStatus(key);
   if (!status) return;
+  // The status is deleted first, so that a restart cannot resume the upload.
+  deleteUpload(key);
   await Promise.allSettled([uploadsInFlight.get(key)]);
-  await unstagePhoto(key);
+  await deletePhotoFile(key);
   // If this fails, the object stays unreferenced until the account is erased.
   if (status !== 'queued') await Promise.allSettled([getServices().media?.remove(key)]);
 }

@@ -69,7 +69,8 @@ function enqueueTransition(transition: () => Promise<void>): Promise<void> {
 async function switchUser(userId: string | null): Promise<void> {
   closeSession();
   if (userId) {
-    await AsyncStorage.setItem(LAST_USER_KEY, userId);
+    // The write fails on a full disk, which must not prevent the session.
+    await AsyncStorage.setItem(LAST_USER_KEY, userId).catch(console.warn);
     await openSession(userId);
   } else {
     await AsyncStorage.removeItem(LAST_USER_KEY);

@@ -3,7 +3,10 @@ import { Platform } from 'react-native';
 
 import { colors } from '../../constants/theme';
 
-/** JPEG has no alpha channel, and a browser encodes transparent pixels as black. */
+/**
+ * JPEG has no alpha channel. iOS encodes transparent pixels as white, and browsers and Android as
+ * black. The library implements `extent` only for browsers, so they stay black on Android.
+ */
 export function fillTransparency(
   context: ImageManipulatorContext,
   size: { width: number; height: number },

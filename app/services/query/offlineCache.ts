@@ -47,15 +47,17 @@ function shouldPersistQuery({ queryKey, state, meta }: Query): boolean {
 }
 
 /** Keeps the first pages of the most recently updated queries that fit the size limit. */
-export function serializeCache(cache: PersistedClient): string {
+function serializeCache(cache: PersistedClient): string {
   const newestFirst = cache.clientState.queries
     .map(toPersistedQuery)
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
 
   let characterCount = 0;
   const queries = newestFirst.filter((query) => {
-    characterCount += JSON.stringify(query).length;
-    return characterCount <= MAX_CACHE_CHARACTERS;
+    const { length } = JSON.stringify(query);
+    if (characterCount + length > MAX_CACHE_CHARACTERS) return false;
+    characterCount += length;
+    return true;
   });
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
 }
