@@ -106,9 +106,9 @@ test("the server's refusal appears under the dates and keeps the notes", async (
   createTraveler,
   openAppAs,
 }) => {
-  const trip = buildTrip('Valletta');
-  const member = await createTraveler('Vera', [trip]);
-  const { page } = await openAppAs(member.id, `/trip/${trip.tripId}`);
+  const member = await createTraveler('Vera');
+  const { page } = await openAppAs(member.id, '/trip');
+  await selectCity(page, 'Valletta');
   await page.getByRole('textbox', { name: 'Notes' }).fill('Ferries and forts');
   // With a device clock that is two days behind, only the server can refuse the start date.
   const range = buildRelativeRange(-2, 3);
