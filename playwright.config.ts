@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './scripts/stack/prerequisites';
+import { getChromiumLaunchOptions } from './scripts/stack/chromiumOptions';
 import { getStackUrl, usesDevStack } from './test/e2e/support/stack';
 
 export default defineConfig({
@@ -22,18 +22,7 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-sync',
-        '--disable-quic',
-        '--disable-gpu',
-        '--use-fake-device-for-media-stream',
-      ],
-    },
+    launchOptions: getChromiumLaunchOptions(),
   },
   webServer: usesDevStack
     ? undefined

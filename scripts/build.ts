@@ -1,16 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { build } from 'esbuild';
 
 import { checkBundle } from './release/checkBundle';
+import { exportApp } from './release/exportApp';
 import { getFunctionsBuildOptions } from './stack/functionsBuildOptions';
 import { runScript } from './stack/lifecycle';
-import { resolveFromRoot } from './stack/paths';
-import { runCommand } from './stack/runCommand';
-
-interface ExportMetadata {
-  fileMetadata: Record<'ios' | 'android', { bundle: string }>;
-}
 
 async function buildFunctions(): Promise<void> {
   const entryPoint = 'functions/src/index.ts';
@@ -21,15 +15,9 @@ async function buildFunctions(): Promise<void> {
 
 async function buildApp(): Promise<void> {
   console.log('Bundling the app for iOS and Android...');
-  const args = ['expo', 'export', '--platform=ios', '--platform=android', '--source-maps'];
-  // The Hermes compiler has no binary for Linux on Arm.
-  if (process.platform === 'linux' && process.arch === 'arm64') args.push('--no-bytecode');
-  await runCommand('npx', args);
-
-  const metadataJson = await readFile(resolveFromRoot('dist/metadata.json'), 'utf8');
-  const { ios, android } = (JSON.parse(metadataJson) as ExportMetadata).fileMetadata;
-  await checkBundle(`dist/${ios.bundle}`, 'index.ts');
-  await checkBundle(`dist/${android.bundle}`, 'index.ts');
+  for (const { bundlePath } of await exportApp(['ios', 'android'])) {
+    await checkBundle(bundlePath, 'index.ts');
+  }
 }
 
 runScript(async () => {

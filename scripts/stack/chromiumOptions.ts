@@ -1,0 +1,19 @@
+import type { LaunchOptions } from '@playwright/test';
+
+import { findChromium } from './prerequisites';
+
+/** The resolver rule blocks every host but loopback. */
+export function getChromiumLaunchOptions(): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-sync',
+      '--disable-quic',
+      '--disable-gpu',
+      '--use-fake-device-for-media-stream',
+    ],
+  };
+}
