@@ -39,6 +39,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
 
   return (
     <Screen
+      isForm
       title={t('profileForm.edit.title')}
       offlineDetail={t('profileForm.offline')}
       onBack={() => navigation.goBack()}

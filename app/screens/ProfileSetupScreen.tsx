@@ -43,6 +43,7 @@ export function ProfileSetupScreen() {
 
   return (
     <Screen
+      isForm
       title={title}
       subtitle={stepLabel}
       offlineDetail={t('profileForm.offline')}
