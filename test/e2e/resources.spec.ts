@@ -5,8 +5,8 @@ import { expect, test } from './support';
 import { connectMembers, createNamedMembers, getButton } from './support/connections';
 import { trackListeners } from './support/listeners';
 
-/** In the city data, and in no other source file. */
-const CITY_NAME = 'Ouagadougou';
+/** Occurs in the city data and in no other module. */
+const CITY_NAME = 'Thiruvananthapuram';
 
 function isCityListLoaded(page) {
   return page.evaluate(async (cityName) => {
