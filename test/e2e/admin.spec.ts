@@ -90,6 +90,7 @@ test('a support message arrives live and is answered by mail', async ({ server, 
   await checkScreen(page, 'admin-support');
   await pressButton(card, 'Answer');
   await page.getByRole('textbox', { name: 'Answer' }).fill('Open You, then Edit.');
+  await expect(page.getByText('gets your answer')).toHaveCSS('direction', 'ltr');
   await checkScreen(page, 'admin-answer-sheet');
   await confirmSheet(page, 'Send and close');
 

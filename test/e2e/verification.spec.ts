@@ -89,7 +89,8 @@ test('a denied camera permission says how to go on', async ({ server, openAppAs 
   await pressButton(page, 'Take a selfie');
   await expect(page.getByText('Allow the camera in your settings')).toBeVisible();
   await checkScreen(page, 'verification-permission');
-  await confirmSheet(page, 'Done');
+  await confirmSheet(page, 'Open settings');
+  await expect(page.getByText("your browser's site settings").first()).toBeVisible();
 
   await page.context().grantPermissions(['camera']);
   await takePhoto(page, 'Take a selfie');

@@ -31,6 +31,7 @@ describe('after an erasure that was interrupted and run again', () => {
     friendPoints = await friend.call('getPointTotals', {});
     friendPhotoKey = storeMedia(server, 'chat', friend.id);
     await member.call('deleteAccount', {});
+    expect(await findInDatabase(server, /orphaned comment/)).toHaveLength(1);
 
     for (const failureIndex of [0, 5, 8]) await runInterruptedJob(server, failureIndex);
     vi.spyOn(server.auth, 'deleteUser').mockRejectedValueOnce(new Error('Auth is down'));
