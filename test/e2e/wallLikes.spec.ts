@@ -92,11 +92,6 @@ test('activity has an unread dot, groups likes and opens the post', async ({
   await reader.call('setLiked', { postId: post.id, liked: true });
   await longNamed.call('setLiked', { postId: post.id, liked: true });
   await createComment(reader, post.id, 'Sit on the left side.');
-  // The comment's push covers the top bar until it is dismissed.
-  await page
-    .getByTestId('notification-banner')
-    .getByRole('button', { name: /dismiss|close/i })
-    .click();
   await getButton(page, 'Activity, unread').click();
   await expect(page.getByText('and 1 other liked your post')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(2);
