@@ -8,6 +8,7 @@ import { colors, shadows } from '../../constants/colors';
 import { radii, sizes, spacing } from '../../constants/layout';
 import { AppText } from '../Common/AppText';
 import { Chip } from '../Common/Chip';
+import { Group } from '../Common/Group';
 import { IconButton } from '../Common/IconButton';
 import { LinkedText } from '../Common/LinkedText';
 import { PressableScale } from '../Common/PressableScale';
@@ -31,7 +32,7 @@ export function CommentRow({ comment, author, onReply, onOpenMenu }: CommentRowP
   const isReply = comment.parentId !== null;
 
   return (
-    <View
+    <Group
       role="article"
       aria-label={t(isReply ? 'comments.replyLabel' : 'comments.label', { name })}
       style={[styles.row, isReply && styles.reply]}
@@ -76,7 +77,7 @@ export function CommentRow({ comment, author, onReply, onOpenMenu }: CommentRowP
           />
         </View>
       </View>
-    </View>
+    </Group>
   );
 }
 

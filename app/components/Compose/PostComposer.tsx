@@ -40,6 +40,7 @@ export function PostComposer({ editedPost, onClose }: PostComposerProps) {
 
   return (
     <Screen
+      isForm
       title={t(editedPost ? 'compose.editTitle' : 'compose.title')}
       offlineDetail={t('compose.offline')}
       onClose={closeComposer}
