@@ -1,4 +1,4 @@
-import { queryOptions } from '@tanstack/react-query';
+import { noop, queryOptions } from '@tanstack/react-query';
 
 import { MAX_PARTNERS_PER_REQUEST, type ChatPartner } from '../../../domain/contract/chat';
 import { callOperation } from '../../services/apiService';
@@ -16,7 +16,8 @@ export const partnersQueryOptions = queryOptions({
 export async function refetchPartners(): Promise<void> {
   invalidateOperations('getChatPartner');
   await queryClient.cancelQueries(partnersQueryOptions);
-  await queryClient.prefetchQuery({ ...partnersQueryOptions, staleTime: 0 });
+  // The list shows a failure from the query's state.
+  await queryClient.query({ ...partnersQueryOptions, staleTime: 0 }).catch(noop);
 }
 
 async function fetchPartners(): Promise<ChatPartner[]> {
