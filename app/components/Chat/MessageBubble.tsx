@@ -5,6 +5,7 @@ import { getMessageKind } from '../../../domain/chat';
 import { colors, motion, radii, shadows, spacing } from '../../constants/theme';
 import { isOwnMessage, type MessageItem } from '../../utils/chat/timeline';
 import { AppText } from '../Common/AppText';
+import { Group } from '../Common/Group';
 import { LinkedText } from '../Common/LinkedText';
 import { PressableScale } from '../Common/PressableScale';
 import { MediaImage } from '../Media/MediaImage';
@@ -27,7 +28,7 @@ export function MessageBubble({ item, onOpenMenu, onOpenImage }: MessageBubblePr
   const isRefused = message.status === 'refused';
 
   return (
-    <View
+    <Group
       role="article"
       aria-label={t(isOwn ? 'chat.ownMessage' : 'chat.receivedMessage')}
       style={[styles.row, isContinued && styles.continuedRow]}
@@ -63,7 +64,7 @@ export function MessageBubble({ item, onOpenMenu, onOpenImage }: MessageBubblePr
           <MessageMetadata message={message} isNewestSeen={isNewestSeen} onOpenMenu={onOpenMenu} />
         </View>
       </Pressable>
-    </View>
+    </Group>
   );
 }
 
