@@ -1,6 +1,7 @@
 import { tz } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 
+import { readDevicesOfMember } from '../../functions/src/push/devices';
 import { readConnection } from '../functions/connections/support';
 import { checkScreen, expect, test } from './support';
 import {
@@ -83,4 +84,15 @@ test('a note is sent with the request once it fits the limit', async ({ server, 
 
   await expect(getButton(page, 'Requested, Ben')).toBeVisible();
   await expect.poll(() => listIncoming(ben)).toMatchObject([{ note: 'Coffee on Friday?' }]);
+});
+
+test('signing out unregisters the device token', async ({ server, openAppAs }) => {
+  const [ana] = await createNamedMembers(server, 'Ana');
+  const { page } = await openAppAs(ana.id, '/settings');
+  await waitForDeviceRegistration(server, ana);
+
+  await page.getByRole('button', { name: /^Sign out/ }).click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+
+  await expect.poll(() => readDevicesOfMember(server, ana.id)).toEqual([]);
 });

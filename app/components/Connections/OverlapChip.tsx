@@ -7,7 +7,11 @@ type OverlapChipProps = { overlap: OverlapSummary };
 
 export function OverlapChip({ overlap: { cities, daysTogether } }: OverlapChipProps) {
   const { t } = useTranslation();
-  const location = t('connections.card.cities', { count: cities.length, city: cities[0]?.name });
+  const [city, otherCity] = cities.map(({ name }) => name);
+  const location =
+    cities.length === 2
+      ? t('connections.card.twoCities', { city, otherCity })
+      : t('connections.card.cities', { count: cities.length, city });
   const label = t('connections.card.overlap', { count: daysTogether, location });
   return <Chip icon="calendar-outline" tone="info" label={label} />;
 }

@@ -5,8 +5,8 @@ import {
   updateCachedOutput,
 } from '../../services/query/operationCache';
 import { queryClient } from '../../services/query/queryClient';
+import { POST_LISTS } from '../wall/postCache';
 
-const POST_LISTS = ['listPosts', 'listMemberPosts', 'listSavedPosts'] as const;
 const MEMBER_LISTS = ['searchMatches', 'listConnections'] as const;
 
 /** Refetches the results that depend on whom the member may see. Chat has its own listener. */

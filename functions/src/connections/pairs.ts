@@ -35,12 +35,10 @@ export async function readPair(
 ): Promise<Pair> {
   const { db } = server;
   const pairId = buildPairId(memberId, partnerId);
-  const [viewer, partner, connection, conversation] = await Promise.all([
-    readViewer(server, memberId, transaction),
-    readDocument(getUsers(db).doc(partnerId), transaction),
-    readDocument(getConnections(db).doc(pairId), transaction),
-    readDocument(getConversations(db).doc(pairId), transaction),
-  ]);
+  const viewer = await readViewer(server, memberId, transaction);
+  const partner = await readDocument(getUsers(db).doc(partnerId), transaction);
+  const connection = await readDocument(getConnections(db).doc(pairId), transaction);
+  const conversation = await readDocument(getConversations(db).doc(pairId), transaction);
   const isBlocked = viewer?.blockedIds.has(partnerId) ?? false;
   return { member: viewer?.caller, partner, isBlocked, connection, conversation };
 }

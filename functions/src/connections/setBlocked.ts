@@ -15,11 +15,9 @@ export async function setBlocked(
   const reverseKey = { blockerId: memberId, blockedId: caller.id };
 
   await db.runTransaction(async (transaction) => {
-    const [pair, hasOwnBlock, hasReverseBlock] = await Promise.all([
-      readPair(context, transaction, caller.id, memberId),
-      hasBlock(db, transaction, key),
-      hasBlock(db, transaction, reverseKey),
-    ]);
+    const pair = await readPair(context, transaction, caller.id, memberId);
+    const hasOwnBlock = await hasBlock(db, transaction, key);
+    const hasReverseBlock = await hasBlock(db, transaction, reverseKey);
     if (blocked === hasOwnBlock || (blocked && !pair.partner)) return;
 
     if (blocked) createBlock(db, transaction, { ...key, createdAt: now });

@@ -4,6 +4,7 @@ import { createMember } from '../../../dev/seed/factories';
 import { readDevicesOfMember } from '../../../functions/src/push/devices';
 
 export { connectMembers, sendAction, setBlocked } from '../../functions/connections/support';
+export { getButton } from './wall';
 
 export const RIGHT_TO_LEFT_NAME = 'ليلى عبد الرحمن';
 
@@ -15,10 +16,6 @@ export function createNamedMembers(server, ...displayNames) {
 
 export function waitForDeviceRegistration(server, member) {
   return expect.poll(() => readDevicesOfMember(server, member.id)).toHaveLength(1);
-}
-
-export function getButton(parent, name) {
-  return parent.getByRole('button', { name, exact: true });
 }
 
 export function getTab(page, name) {

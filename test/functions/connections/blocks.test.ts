@@ -72,8 +72,12 @@ describe.each(['request', 'accept'])('a block racing a connecting %s', (action) 
   beforeEach(() => sendAction(ana, 'request', ben));
 
   test('never leaves the pair connected', async () => {
-    await Promise.allSettled([sendAction(ben, action, ana), setBlocked(ana, ben, true)]);
+    const [, blockResult] = await Promise.allSettled([
+      sendAction(ben, action, ana),
+      setBlocked(ana, ben, true),
+    ]);
 
+    expect(blockResult).toEqual({ status: 'fulfilled' });
     expect((await readConnection(server, ana, ben)).state).toBe('cancelled');
     expect((await readConversation(server, ana, ben))?.state).not.toBe('open');
   });
