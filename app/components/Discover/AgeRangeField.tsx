@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   applyMaxAge,
@@ -8,6 +7,7 @@ import {
   type AgeRange,
 } from '../../utils/discover/filterValues';
 import { Field } from '../Common/Field';
+import { Group } from '../Common/Group';
 import { AgeSlider } from './AgeSlider';
 
 type AgeRangeFieldProps = { value: AgeRange; onChange: (range: AgeRange) => void };
@@ -17,7 +17,7 @@ export function AgeRangeField({ value, onChange }: AgeRangeFieldProps) {
 
   return (
     <Field label={t('discover.filters.age')}>
-      <View role="group" aria-label={t('discover.filters.age')}>
+      <Group role="group" aria-label={t('discover.filters.age')}>
         <AgeSlider
           bound="minAge"
           age={value.minAge}
@@ -28,7 +28,7 @@ export function AgeRangeField({ value, onChange }: AgeRangeFieldProps) {
           age={Math.min(value.maxAge, MAX_SLIDER_AGE)}
           onChange={(age) => onChange(applyMaxAge(value, age))}
         />
-      </View>
+      </Group>
     </Field>
   );
 }

@@ -51,7 +51,9 @@ export function AgeSlider({ bound, age, onChange }: AgeSliderProps) {
         onPress={() => onChange(age - 1)}
       />
       <Slider
-        aria-label={label}
+        accessibilityLabel={label}
+        accessibilityValue={{ text: ageText }}
+        // The native slider reads only the props above, and the web slider the `aria-` values.
         aria-valuemin={MIN_AGE}
         aria-valuemax={MAX_SLIDER_AGE}
         aria-valuenow={displayedAge}

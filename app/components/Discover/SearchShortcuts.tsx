@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { TripView } from '../../../domain/contract/trips';
 import { spacing } from '../../constants/theme';
@@ -8,6 +7,7 @@ import type { ActiveSearch } from '../../utils/discover/activeSearch';
 import { formatUniqueTripLabel } from '../../utils/trips/tripLabels';
 import { ChipRow } from '../Common/ChipRow';
 import { ChoiceChip } from '../Common/ChoiceChip';
+import { Group } from '../Common/Group';
 
 type SearchShortcutsProps = { search: ActiveSearch; upcomingTrips: TripView[] };
 
@@ -17,7 +17,7 @@ export function SearchShortcuts({ search, upcomingTrips }: SearchShortcutsProps)
   const { t } = useTranslation();
 
   return (
-    <View role="radiogroup" aria-label={t('discover.search.shortcuts')}>
+    <Group role="radiogroup" aria-label={t('discover.search.shortcuts')}>
       <ChipRow parentPadding={spacing.md}>
         {upcomingTrips.length > 0 && (
           <ChoiceChip
@@ -45,6 +45,6 @@ export function SearchShortcuts({ search, upcomingTrips }: SearchShortcutsProps)
           onPress={() => selectSearch({ kind: 'visitors' })}
         />
       </ChipRow>
-    </View>
+    </Group>
   );
 }

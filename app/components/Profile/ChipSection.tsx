@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Group } from '../Common/Group';
 import type { IconName } from '../Common/Icon';
 import { SectionHeading } from '../Common/SectionHeading';
 import { sectionStyles } from './sectionStyles';
@@ -12,9 +13,9 @@ export function ChipSection({ icon, title, children }: ChipSectionProps) {
   if (Children.toArray(children).length === 0) return null;
 
   return (
-    <View role="group" aria-label={title} style={sectionStyles.section}>
+    <Group role="group" aria-label={title} style={sectionStyles.section}>
       <SectionHeading icon={icon} title={title} />
       <View style={sectionStyles.chips}>{children}</View>
-    </View>
+    </Group>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { Interest } from '../../../domain/vocabulary';
 import { Chip } from '../Common/Chip';
+import { Group } from '../Common/Group';
 import { sectionStyles } from './sectionStyles';
 
 type InterestListProps = { interests: Interest[]; sharedInterests: Interest[] };
@@ -15,7 +16,7 @@ export function InterestList({ interests, sharedInterests }: InterestListProps) 
   const getLabel = (interest: Interest) => t(`vocabulary.interests.${interest}`);
 
   return (
-    <View role="list" aria-label={t('profile.interests')} style={sectionStyles.chips}>
+    <Group role="list" aria-label={t('profile.interests')} style={sectionStyles.chips}>
       {sharedInterests.map((interest) => (
         <View
           key={interest}
@@ -31,6 +32,6 @@ export function InterestList({ interests, sharedInterests }: InterestListProps) 
           <Chip label={getLabel(interest)} />
         </View>
       ))}
-    </View>
+    </Group>
   );
 }

@@ -38,6 +38,7 @@ export function ProfilePage({ profile, onBack }: ProfilePageProps) {
       />
       <Animated.ScrollView
         tabIndex={0}
+        keyboardShouldPersistTaps="handled"
         onScroll={handleScroll}
         contentContainerStyle={styles.content}
       >

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { ProfileView } from '../../../domain/contract/discover';
 import { formatDayRange } from '../../utils/formatDates';
 import { AppText } from '../Common/AppText';
 import { GradientCard } from '../Common/GradientCard';
+import { Group } from '../Common/Group';
 import { SectionHeading } from '../Common/SectionHeading';
 import { TRIP_APPEARANCE } from '../Trips/tripAppearance';
 import { TripSummary } from '../Trips/TripSummary';
@@ -17,7 +17,7 @@ export function ProfileTripsSection({ trips, isOwnProfile }: ProfileTripsSection
   if (trips.length === 0) return null;
 
   return (
-    <View role="group" aria-label={t('profile.trips')} style={sectionStyles.section}>
+    <Group role="group" aria-label={t('profile.trips')} style={sectionStyles.section}>
       <SectionHeading icon="airplane-outline" title={t('profile.trips')} />
       {trips.map(({ daysTogether, ...trip }) => (
         <GradientCard key={trip.id} gradient={TRIP_APPEARANCE[trip.type].gradient}>
@@ -39,6 +39,6 @@ export function ProfileTripsSection({ trips, isOwnProfile }: ProfileTripsSection
           )}
         </GradientCard>
       ))}
-    </View>
+    </Group>
   );
 }

@@ -45,6 +45,7 @@ export function TripForm({ source, onSaved, onClose }: TripFormProps) {
 
   return (
     <Screen
+      isForm
       title={t(savedTrip ? 'trips.editor.editTitle' : 'trips.editor.newTitle')}
       offlineDetail={t('trips.editor.offline')}
       onBack={onClose}

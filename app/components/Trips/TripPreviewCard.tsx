@@ -1,12 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { TripFormValues } from '../../hooks/trips/tripFormSchema';
 import { getToday } from '../../utils/formatDates';
 import { formatCountdown, formatRangeWithDuration } from '../../utils/trips/tripLabels';
 import { isRangeValid } from '../Calendar/rangeSelection';
 import { GradientCard } from '../Common/GradientCard';
+import { Group } from '../Common/Group';
 import { TRIP_APPEARANCE } from './tripAppearance';
 import { TripSummary } from './TripSummary';
 
@@ -16,7 +16,7 @@ export function TripPreviewCard() {
   const hasValidDates = isRangeValid(trip);
 
   return (
-    <View role="group" aria-label={t('trips.editor.preview')}>
+    <Group role="group" aria-label={t('trips.editor.preview')}>
       <GradientCard gradient={TRIP_APPEARANCE[trip.type].gradient}>
         <TripSummary
           trip={trip}
@@ -25,6 +25,6 @@ export function TripPreviewCard() {
           badge={hasValidDates ? formatCountdown(trip.startDate, getToday()) : undefined}
         />
       </GradientCard>
-    </View>
+    </Group>
   );
 }
