@@ -3,7 +3,7 @@ import type { ConversationDocument } from '../../../domain/model/chat';
 import { getPartnerId } from '../../../domain/pairs';
 import type { ServerContext } from '../core/context';
 import { readDocument, readQuery } from '../core/firestore';
-import { iterateDocuments } from '../jobs/tasks';
+import { iterateDocuments } from '../core/tasks';
 import { getUsers } from '../members/collections';
 import {
   getConversations,

@@ -11,10 +11,10 @@ import { getNotificationSettings } from '../push/collections';
 import { getReports } from '../safety/collections';
 import { disconnectAccount, ignoreMissingAuthRecord } from '../safety/deleteAccount';
 import { eraseTripData } from '../trips/eraseTripData';
-import { deleteMatches, drainQuery } from '../wall/drainQuery';
+import { deleteMatches, drainQuery } from '../core/drainQuery';
 import { eraseWallData } from '../wall/eraseWallData';
 import { getMediaErasures } from './removeMedia';
-import { iterateDocuments, processAll } from './tasks';
+import { iterateDocuments, processAll } from '../core/tasks';
 
 export function eraseDeletedAccounts(server: ServerContext): Promise<void> {
   const deletedUsers = getUsers(server.db).where('status', '==', 'deleted');

@@ -5,7 +5,7 @@ import { buildMediaKey } from '../../../domain/media';
 import type { ServerContext } from '../core/context';
 import { readQuery } from '../core/firestore';
 import { getIdChecks, getReports, type IdCheckDocument } from '../safety/collections';
-import { iterateDocuments, processAll } from './tasks';
+import { iterateDocuments, processAll } from '../core/tasks';
 
 const EMPTY_EVIDENCE: ReportEvidence = {
   displayName: '',

@@ -3,10 +3,10 @@ import { error as logError } from 'firebase-functions/logger';
 
 import { syncPairsOfMember } from '../connections/syncPairsOfMember';
 import type { AccountContext, ServerContext } from '../core/context';
-import { processAll } from '../jobs/tasks';
+import { processAll } from '../core/tasks';
 import { requireUser, updateUser } from '../members/updateUser';
 import { deleteDevicesOfMember } from '../push/devices';
-import { deleteMatches } from '../wall/drainQuery';
+import { deleteMatches } from '../core/drainQuery';
 import { getFeedback, getIdChecks } from './collections';
 
 /** Hides the account at once. The daily job erases its data. */

@@ -14,7 +14,7 @@ import {
 } from './collections';
 import { removeComment } from './comments/removeComment';
 import type { CommentDocument, LikeDocument } from './documents';
-import { deleteMatches, drainQuery } from './drainQuery';
+import { deleteMatches, drainQuery } from '../core/drainQuery';
 import { removePost } from './posts/removePost';
 import { purgeRemovedContentByAuthor } from './purgeRemovedContent';
 

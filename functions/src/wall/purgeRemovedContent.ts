@@ -13,7 +13,7 @@ import {
   getRemovedComments,
   getRemovedPosts,
 } from './collections';
-import { deleteMatches, drainQuery } from './drainQuery';
+import { deleteMatches, drainQuery } from '../core/drainQuery';
 
 const TOMBSTONE = { removed: true } as const;
 

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test, vi } from 'vitest';
 
 import { runDailyJob } from '../../../functions/src/jobs/runDailyJob';
-import { iterateDocuments } from '../../../functions/src/jobs/tasks';
+import { iterateDocuments } from '../../../functions/src/core/tasks';
 import { findInDatabase } from '../support/findInDatabase';
 import {
   createModerationFixture,
