@@ -40,7 +40,8 @@ export async function callOperation<Name extends OperationName>(
   });
 
   // A late result must not reach the stores and caches of the next user.
-  const hasUserChanged = caller && auth.currentUser && caller.uid !== auth.currentUser.uid;
+  const { currentUser } = auth;
+  const hasUserChanged = caller && currentUser && caller.uid !== currentUser.uid;
   if (hasUserChanged) throw new OperationError('unauthenticated');
   return data;
 }

@@ -1,13 +1,14 @@
 import { useRef, type ReactNode } from 'react';
 import {
   ScrollView,
-  TextInput,
   View,
   type LayoutChangeEvent,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { getFocusedInput } from '../../utils/getFocusedInput';
 
 type SheetScrollViewProps = { contentStyle: StyleProp<ViewStyle>; children: ReactNode };
 
@@ -22,9 +23,8 @@ export function SheetScrollView({ contentStyle, children }: SheetScrollViewProps
   function scrollToFocusedInput(event: LayoutChangeEvent) {
     if (!KeyboardController.isVisible() || !contentRef.current) return;
     const viewportHeight = event.nativeEvent.layout.height;
-    const input = TextInput.State.currentlyFocusedInput();
 
-    input?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+    getFocusedInput()?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const hiddenHeight = top + height + INPUT_BOTTOM_MARGIN - viewportHeight;
       if (hiddenHeight <= 0) return;
       scrollRef.current?.scrollTo({ y: Math.min(hiddenHeight, top), animated: false });

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { Platform, TextInput } from 'react-native';
+import { Platform } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { motion } from '../../constants/theme';
+import { getFocusedInput } from '../../utils/getFocusedInput';
 
 /**
  * On Android, `autoFocus` runs before a Modal's window is focusable, so the input gets a caret but
@@ -18,7 +19,7 @@ export function useAndroidModalAutoFocus(): void {
 
 function refocusInput(): void {
   if (KeyboardController.isVisible()) return;
-  const input = TextInput.State.currentlyFocusedInput();
+  const input = getFocusedInput();
   // `focus` does nothing on an input that is already focused.
   input?.blur();
   input?.focus();
