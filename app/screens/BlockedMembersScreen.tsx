@@ -9,7 +9,7 @@ import { BlockedMemberCard } from '../components/Connections/BlockedMemberCard';
 import { UnblockSheet } from '../components/Connections/UnblockSheet';
 import { spacing } from '../constants/theme';
 import { usePagedQuery } from '../hooks/api/usePagedQuery';
-import { useSheetSubject } from '../hooks/connections/useSheetSubject';
+import { useSheetSubject } from '../hooks/common/useSheetSubject';
 import type { ScreenProps } from '../navigation/types';
 
 export function BlockedMembersScreen({ navigation }: ScreenProps<'BlockedMembers'>) {

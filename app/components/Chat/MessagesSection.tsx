@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { MemberSummary } from '../../../domain/contract/views';
 import { useMessageMenu } from '../../hooks/chat/useMessageMenu';
 import { useTimeline } from '../../hooks/chat/useTimeline';
-import { useSheetSubject } from '../../hooks/connections/useSheetSubject';
+import { useSheetSubject } from '../../hooks/common/useSheetSubject';
 import { PhotoViewer } from '../Common/PhotoViewer';
 import { QueryFallback } from '../Common/QueryFallback';
 import { ScrollBody } from '../Common/ScrollBody';

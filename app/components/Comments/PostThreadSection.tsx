@@ -6,7 +6,7 @@ import type { Output } from '../../../domain/contract';
 import type { MemberSummary } from '../../../domain/contract/views';
 import type { CommentView } from '../../../domain/contract/wall';
 import { spacing } from '../../constants/layout';
-import { useSheetSubject } from '../../hooks/connections/useSheetSubject';
+import { useSheetSubject } from '../../hooks/common/useSheetSubject';
 import { useComments } from '../../hooks/wall/useComments';
 import { useScrollToComment } from '../../hooks/wall/useScrollToComment';
 import { updateCommentDraft } from '../../stores/commentDraftStore';

@@ -5,7 +5,7 @@ import type { ConnectionAction } from '../../../domain/contract/connections';
 import { spacing } from '../../constants/theme';
 import { useConnectionAction } from '../../hooks/connections/useConnectionAction';
 import { useConnectionStatus } from '../../hooks/connections/useConnectionStatus';
-import { useSheetSubject } from '../../hooks/connections/useSheetSubject';
+import { useSheetSubject } from '../../hooks/common/useSheetSubject';
 import { formatDate } from '../../utils/formatDates';
 import type { ButtonProps } from '../Common/Button';
 import { CancelRequestSheet } from './CancelRequestSheet';

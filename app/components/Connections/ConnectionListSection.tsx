@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ConnectionList } from '../../../domain/contract/connections';
 import { useConnectionCounts } from '../../hooks/connections/useConnectionCounts';
 import { useConnectionList } from '../../hooks/connections/useConnectionList';
-import { useSheetSubject } from '../../hooks/connections/useSheetSubject';
+import { useSheetSubject } from '../../hooks/common/useSheetSubject';
 import { EmptyState } from '../Common/EmptyState';
 import { QueryList } from '../Common/QueryList';
 import { SkeletonCards } from '../Common/SkeletonCards';

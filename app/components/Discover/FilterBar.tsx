@@ -6,7 +6,7 @@ import { resumeFilters, updateFilters, useDiscoverStore } from '../../stores/dis
 import { countActiveFilters } from '../../utils/discover/filterValues';
 import { ChipRow } from '../Common/ChipRow';
 import { ChoiceChip } from '../Common/ChoiceChip';
-import { ActionNotice } from '../Trips/ActionNotice';
+import { ActionNotice } from '../Common/ActionNotice';
 import { FiltersSheet } from './FiltersSheet';
 
 type FilterBarProps = {

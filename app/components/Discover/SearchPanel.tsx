@@ -7,7 +7,7 @@ import { spacing } from '../../constants/theme';
 import type { ActiveSearch } from '../../utils/discover/activeSearch';
 import { GradientCard } from '../Common/GradientCard';
 import { Icon } from '../Common/Icon';
-import { CardFooterLink } from '../Trips/CardFooterLink';
+import { CardFooterLink } from '../Common/CardFooterLink';
 import { SearchBar } from './SearchBar';
 import { SearchShortcuts } from './SearchShortcuts';
 

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import type { TripView } from '../../../domain/contract/trips';
 import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
 import { usePagedQuery } from '../../hooks/api/usePagedQuery';
-import { useSheetSubject } from '../../hooks/connections/useSheetSubject';
+import { useSheetSubject } from '../../hooks/common/useSheetSubject';
 import { AppText } from '../Common/AppText';
 import { Button } from '../Common/Button';
 import { Icon } from '../Common/Icon';
 import { NextPageFooter } from '../Common/NextPageFooter';
 import { PressableScale } from '../Common/PressableScale';
-import { ActionNotice } from './ActionNotice';
+import { ActionNotice } from '../Common/ActionNotice';
 import { DeleteTripSheet } from './DeleteTripSheet';
 import { PastTripCard } from './PastTripCard';
 

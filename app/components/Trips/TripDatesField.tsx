@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Day, DayRange } from '../../../domain/days';
 import { spacing } from '../../constants/theme';
-import { useSheetSubject } from '../../hooks/connections/useSheetSubject';
+import { useSheetSubject } from '../../hooks/common/useSheetSubject';
 import type { TripFormValues } from '../../hooks/trips/tripFormSchema';
 import { describeFieldError } from '../../services/errorMessages';
 import { formatDay, getToday } from '../../utils/formatDates';

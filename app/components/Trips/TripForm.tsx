@@ -8,7 +8,7 @@ import { Button } from '../Common/Button';
 import { Panel } from '../Common/Panel';
 import { Screen } from '../Common/Screen';
 import { ScrollBody } from '../Common/ScrollBody';
-import { ActionNotice } from './ActionNotice';
+import { ActionNotice } from '../Common/ActionNotice';
 import { DeleteTripSheet } from './DeleteTripSheet';
 import { TripCityField } from './TripCityField';
 import { TripDatesField } from './TripDatesField';

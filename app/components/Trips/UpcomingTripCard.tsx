@@ -9,7 +9,7 @@ import { formatCountdown, formatRangeWithDuration } from '../../utils/trips/trip
 import { GradientCard } from '../Common/GradientCard';
 import { PressableScale } from '../Common/PressableScale';
 import { AvatarStack } from './AvatarStack';
-import { CardFooterLink } from './CardFooterLink';
+import { CardFooterLink } from '../Common/CardFooterLink';
 import { TRIP_APPEARANCE } from './tripAppearance';
 import { TripSummary } from './TripSummary';
 

@@ -2,7 +2,7 @@ import { getMessageKind } from '../../../domain/chat';
 import { canDiscardMessage } from '../../controllers/chat/outboxController';
 import { playHaptic } from '../../services/hapticsService';
 import { isOwnMessage, type MessageView } from '../../utils/chat/timeline';
-import { useSheetSubject } from '../connections/useSheetSubject';
+import { useSheetSubject } from '../common/useSheetSubject';
 
 const MESSAGE_ACTIONS = ['resend', 'copy', 'report', 'discard'] as const;
 export type MessageAction = (typeof MESSAGE_ACTIONS)[number];

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../constants/theme';
-import { AppText } from '../Common/AppText';
-import { Icon } from '../Common/Icon';
-import { PressableScale } from '../Common/PressableScale';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PressableScale } from './PressableScale';
 
 type CardFooterLinkProps = {
   label: string;

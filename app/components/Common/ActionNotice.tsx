@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import { AppText } from '../Common/AppText';
-import { Button } from '../Common/Button';
+import { AppText } from './AppText';
+import { Button } from './Button';
 
 type ActionNoticeProps = { message: string; actionLabel: string; onPress: () => void };
 
