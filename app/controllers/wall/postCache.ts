@@ -9,7 +9,7 @@ import { waitForFetches } from '../../services/query/inFlightFetches';
 import { updateCachedItems, updateCachedOutput } from '../../services/query/operationCache';
 import { queryClient } from '../../services/query/queryClient';
 
-const POST_LISTS = ['listPosts', 'listMemberPosts', 'listSavedPosts'] as const;
+export const POST_LISTS = ['listPosts', 'listMemberPosts', 'listSavedPosts'] as const;
 
 /** The name of the query that runs `revalidateFeed`. */
 export const FEED_REVALIDATION = 'feedRevalidation';
