@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { isolateText } from '../utils/isolateText';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -21,3 +22,6 @@ void i18n.use(initReactI18next).init({
   // React renders values as text, so HTML escaping would display entities.
   interpolation: { escapeValue: false },
 });
+
+// A text writes `{{name, isolate}}` where it shows a member's name inside a sentence.
+i18n.services.formatter?.add('isolate', isolateText);

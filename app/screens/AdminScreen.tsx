@@ -20,7 +20,7 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>) {
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('profiles');
   const { data: counts } = useOperationQuery('getQueueCounts', {});
-  // The sheet lives here because its card can leave the list while it is open.
+  // The sheet is rendered here because its card can leave the list while it is open.
   const { subject: decision, openSheet, sheetProps } = useFormSheet<Decision>();
   useEffect(() => startAdminSync(), []);
 

@@ -7,6 +7,7 @@ import { Segments } from '../components/Common/Segments';
 import { ConnectionListSection } from '../components/Connections/ConnectionListSection';
 import { spacing } from '../constants/theme';
 import { useConnectionCounts } from '../hooks/connections/useConnectionCounts';
+import { usePrefetchConnectionLists } from '../hooks/connections/usePrefetchConnectionLists';
 import { useSelectedList } from '../hooks/connections/useSelectedList';
 import type { TabScreenProps } from '../navigation/types';
 
@@ -14,6 +15,7 @@ export function ConnectionsScreen({ navigation, route }: TabScreenProps<'Connect
   const { t } = useTranslation();
   const counts = useConnectionCounts();
   const selectedList = useSelectedList({ navigation, route });
+  usePrefetchConnectionLists();
 
   return (
     <Screen icon="people" title={t('connections.title')} subtitle={t('connections.subtitle')}>

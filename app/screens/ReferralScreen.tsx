@@ -19,6 +19,7 @@ import { copyText } from '../services/clipboardService';
 import { playHaptic } from '../services/hapticsService';
 import { buildPublicLink } from '../services/publicLinks';
 import { shareText } from '../services/shareService';
+import { showErrorToast } from '../services/toastService';
 
 export function ReferralScreen({ navigation }: ScreenProps<'Referral'>) {
   const { t } = useTranslation();
@@ -28,7 +29,9 @@ export function ReferralScreen({ navigation }: ScreenProps<'Referral'>) {
   function shareInvitation() {
     const link = buildPublicLink(linkPaths.invitation(code));
     playHaptic('medium');
-    void shareText(t('referral.invitation', { code, link }));
+    shareText(t('referral.invitation', { code, link })).catch(() =>
+      showErrorToast(t('common.shareFailed')),
+    );
   }
 
   return (

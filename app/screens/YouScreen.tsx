@@ -30,7 +30,7 @@ export function YouScreen({ navigation }: TabScreenProps<'You'>) {
         <GradientBanner
           gradient="sea"
           icon="airplane-outline"
-          title={t('you.trips.title')}
+          title={t('trips.title')}
           subtitle={
             nextTrip
               ? t('you.trips.next', { city: nextTrip.city.name, dates: formatDayRange(nextTrip) })
@@ -41,11 +41,11 @@ export function YouScreen({ navigation }: TabScreenProps<'You'>) {
         <GradientBanner
           gradient="dusk"
           icon="trophy-outline"
-          title={t('you.points.title')}
+          title={t('points.title')}
           subtitle={
             pointTotals?.total
               ? t('you.points.total', { total: pointTotals.total })
-              : t('you.points.subtitle')
+              : t('points.subtitle')
           }
           onPress={() => navigation.navigate('Points')}
         />
@@ -60,14 +60,14 @@ export function YouScreen({ navigation }: TabScreenProps<'You'>) {
           <Row
             icon="bookmark-outline"
             tone="brand"
-            title={t('you.savedPosts')}
+            title={t('wall.saved.title')}
             onPress={() => navigation.navigate('SavedPosts')}
           />
           {hasMedia && (
             <Row
               icon="shield-checkmark-outline"
               tone="info"
-              title={t('you.verification.title')}
+              title={t('verification.title')}
               subtitle={t(`you.verification.${verification}`)}
               onPress={() => navigation.navigate('Verification')}
             />
@@ -82,7 +82,7 @@ export function YouScreen({ navigation }: TabScreenProps<'You'>) {
             <Row
               icon="key-outline"
               tone="points"
-              title={t('you.admin')}
+              title={t('admin.title')}
               onPress={() => navigation.navigate('Admin')}
             />
           )}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AdminActionName, AdminActionView } from '../../../domain/contract/admin';
 import { spacing, type Tone } from '../../constants/theme';
-import { isolateText } from '../../utils/isolateText';
 import { AppText } from '../Common/AppText';
 import { Card } from '../Common/Card';
 import type { IconName } from '../Common/Icon';
@@ -35,8 +34,8 @@ export function AuditLogCard({ entry }: AuditLogCardProps) {
   const { action, admin, subject, targetType, note } = entry;
   const adminName = admin === 'operator' ? t('admin.log.operator') : admin?.displayName;
   const sentence = t(`admin.log.actions.${action}`, {
-    admin: isolateText(adminName ?? t('admin.log.formerAdmin')),
-    subject: isolateText(subject?.displayName ?? t('admin.log.deletedMember')),
+    admin: adminName ?? t('admin.log.formerAdmin'),
+    subject: subject?.displayName ?? t('admin.log.deletedMember'),
     target: t(`admin.log.targets.${targetType}`),
   });
 

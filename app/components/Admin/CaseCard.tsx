@@ -32,7 +32,7 @@ type CaseCardProps = DecisionProps & {
   children: ReactNode;
 };
 
-/** The frame of every queue item: what and when, who, the evidence, and then the decisions. */
+/** The layout of every queue item: `chip` and `time`, `member`, `children` and `decisions`. */
 export function CaseCard(props: CaseCardProps) {
   const { label, chip, time, member, decisions, onDecide, children } = props;
   const { t } = useTranslation();

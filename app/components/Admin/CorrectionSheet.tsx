@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { AdminMemberView } from '../../../domain/contract/admin';
-import { GENDERS } from '../../../domain/vocabulary';
 import { useCorrectionForm } from '../../hooks/admin/useCorrectionForm';
 import { describeFieldError } from '../../services/errorMessages';
+import { listGenderOptions } from '../../utils/vocabularyOptions';
 import { ChipGroup } from '../Common/ChipGroup';
 import { BirthDateField } from '../ProfileForm/BirthDateField';
 import { AdminActionSheet, type SheetControlProps } from './AdminActionSheet';
@@ -28,13 +28,14 @@ export function CorrectionSheet({ member, ...sheetProps }: CorrectionSheetProps)
       onConfirm={submitCorrection}
     >
       <BirthDateField
+        isOwnDate={false}
         value={birthDate.field.value}
         onChange={birthDate.field.onChange}
         error={describeFieldError(birthDate.fieldState.error)}
       />
       <ChipGroup
         label={t('admin.facts.gender')}
-        options={GENDERS.map((value) => ({ value, label: t(`vocabulary.genders.${value}`) }))}
+        options={listGenderOptions()}
         value={gender.field.value}
         onChange={gender.field.onChange}
       />

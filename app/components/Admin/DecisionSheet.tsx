@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { DECISION_KINDS } from '../../controllers/admin/decisionKinds';
 import type { Decision } from '../../controllers/admin/decisions';
 import { useDecisionForm } from '../../hooks/admin/useDecisionForm';
-import { isolateText } from '../../utils/isolateText';
 import { AdminActionSheet, type SheetControlProps } from './AdminActionSheet';
 import { getMemberName } from './adminLabels';
 import { NoteField } from './NoteField';
@@ -21,7 +20,7 @@ export function DecisionSheet({ decision, ...sheetProps }: DecisionSheetProps) {
     <AdminActionSheet
       {...sheetProps}
       title={t(`admin.decisions.${kind}.title`)}
-      message={t(`admin.decisions.${kind}.message`, { name: isolateText(getMemberName(member)) })}
+      message={t(`admin.decisions.${kind}.message`, { name: getMemberName(member) })}
       confirmLabel={t(`admin.decisions.${kind}.confirm`)}
       tone={tone}
       state={state}

@@ -19,7 +19,7 @@ export function FeedbackCard({ feedback, onDecide }: FeedbackCardProps) {
   return (
     <CaseCard
       label={t('admin.feedback.card', { name: getMemberName(feedback.member) })}
-      chip={{ ...KIND_STYLES[feedback.kind], label: t(`admin.feedback.kinds.${feedback.kind}`) }}
+      chip={{ ...KIND_STYLES[feedback.kind], label: t(`feedback.kinds.${feedback.kind}`) }}
       time={feedback.createdAt}
       member={feedback.member}
       decisions={listFeedbackDecisions(feedback)}

@@ -6,7 +6,7 @@ import { AppText } from '../Common/AppText';
 
 type QuoteProps = { label?: string; text: string; children?: ReactNode };
 
-/** A member's words. Links stay plain text, because reported links are not safe to open. */
+/** User-written text. Links stay plain text, because reported links are not safe to open. */
 export function Quote({ label, text, children }: QuoteProps) {
   return (
     <View style={styles.well}>

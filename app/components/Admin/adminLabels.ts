@@ -35,7 +35,7 @@ export function listIdentityFacts({ displayName, birthDate, gender }: Profile): 
 }
 
 export function listTravelFacts(profile: Profile): Fact[] {
-  const homeKey = profile.openToLocals ? 'admin.facts.cityOfLocal' : 'admin.facts.city';
+  const homeKey = profile.openToLocals ? 'admin.facts.cityOfLocal' : 'trips.cityWithCountry';
   const languages = profile.languages.map(getLanguageName);
   const styles = profile.travelStyle.map((style) => i18n.t(`vocabulary.tripTypes.${style}`));
   const cities = profile.travelCities.map((city) => city.name);

@@ -6,7 +6,7 @@ import type { CityLabel } from '../../../domain/cities/types';
 import { colors } from '../../constants/colors';
 import { radii, sizes, spacing } from '../../constants/layout';
 import { useOwnProfile } from '../../hooks/account/useAccount';
-import { useOperationQuery } from '../../hooks/api/useOperationQuery';
+import { useUpcomingTrips } from '../../hooks/trips/useUpcomingTrips';
 import { AppText } from '../Common/AppText';
 import { Icon } from '../Common/Icon';
 import { IconButton } from '../Common/IconButton';
@@ -19,7 +19,7 @@ export function PostCityField({ city, onChange }: PostCityFieldProps) {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { homeCity } = useOwnProfile();
-  const { data: trips = [] } = useOperationQuery('listUpcomingTrips', {});
+  const { data: trips = [] } = useUpcomingTrips();
   const ownCities = [homeCity, ...trips.map((trip) => trip.city)];
   const ownCitiesById = new Map(ownCities.map((ownCity) => [ownCity.id, ownCity]));
 

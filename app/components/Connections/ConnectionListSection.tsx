@@ -27,8 +27,8 @@ export function ConnectionListSection({ list }: ConnectionListSectionProps) {
   const { query, items, keepAcceptedItem } = useConnectionList(list);
   const menu = useSheetSubject<NamedMember>();
   const counts = useConnectionCounts();
-  // The listener reports a new connection before its card has been fetched.
-  const isAwaitingItems = !counts || (counts[list] > 0 && query.isFetching);
+  // `counts` includes a new connection before its card can be fetched.
+  const isAwaitingItems = !counts || counts[list] > 0;
 
   const emptyState = (
     <EmptyState

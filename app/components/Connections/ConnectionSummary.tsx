@@ -12,7 +12,7 @@ import { MemberName } from '../Members/MemberName';
 
 type ConnectionSummaryProps = Pick<ConnectionView, 'member' | 'nextTrip'>;
 
-/** Who the member is and where they go next. A press opens their profile. */
+/** Shows `member` with `nextTrip` or the home city. A press opens the profile. */
 export function ConnectionSummary({ member, nextTrip }: ConnectionSummaryProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -22,7 +22,7 @@ export function ConnectionSummary({ member, nextTrip }: ConnectionSummaryProps) 
 
   return (
     <PressableScale
-      accessibilityHint={t('connections.card.openProfile')}
+      accessibilityHint={t('common.openProfileHint')}
       onPress={() => navigation.navigate('Profile', { memberId: member.id })}
       style={styles.summary}
     >

@@ -2,10 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DiscoverFilters } from '../../../domain/contract/discover';
-import { GENDERS, INTERESTS, TRIP_TYPES } from '../../../domain/vocabulary';
 import { spacing } from '../../constants/theme';
 import { clearFilters, updateFilters } from '../../stores/discoverStore';
 import { countActiveFilters } from '../../utils/discover/filterValues';
+import {
+  listGenderOptions,
+  listInterestOptions,
+  listTripTypeOptions,
+} from '../../utils/vocabularyOptions';
 import { Button } from '../Common/Button';
 import { ChipGroup } from '../Common/ChipGroup';
 import { Sheet } from '../Common/Sheet';
@@ -52,14 +56,14 @@ export function FiltersSheet({ isOpen, filters, resultLabel, onClose }: FiltersS
       <ChipGroup
         multiple
         label={t('discover.filters.gender')}
-        options={GENDERS.map((value) => ({ value, label: t(`vocabulary.genders.${value}`) }))}
+        options={listGenderOptions()}
         value={filters.genders}
         onChange={(genders) => updateFilters({ genders })}
       />
       <ChipGroup
         multiple
         label={t('discover.filters.travelStyle')}
-        options={TRIP_TYPES.map((value) => ({ value, label: t(`vocabulary.tripTypes.${value}`) }))}
+        options={listTripTypeOptions()}
         value={filters.travelStyles}
         onChange={(travelStyles) => updateFilters({ travelStyles })}
       />
@@ -72,7 +76,7 @@ export function FiltersSheet({ isOpen, filters, resultLabel, onClose }: FiltersS
       <ChipGroup
         multiple
         label={t('discover.filters.interests')}
-        options={INTERESTS.map((value) => ({ value, label: t(`vocabulary.interests.${value}`) }))}
+        options={listInterestOptions()}
         value={filters.interests}
         onChange={(interests) => updateFilters({ interests })}
       />

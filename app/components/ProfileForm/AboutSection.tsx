@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { COUNT_LIMITS, TEXT_LIMITS } from '../../../domain/limits';
-import { INTERESTS, TRIP_TYPES } from '../../../domain/vocabulary';
 import { useProfileField } from '../../hooks/profileForm/useProfileField';
+import { listInterestOptions, listTripTypeOptions } from '../../utils/vocabularyOptions';
 import { ChipGroup } from '../Common/ChipGroup';
 import { TextField } from '../Common/TextField';
 import { LanguageField } from '../Pickers/LanguageField';
@@ -39,13 +39,13 @@ export function AboutSection() {
         max={COUNT_LIMITS.interests}
         label={t('profileForm.interests.label')}
         hint={t('profileForm.interests.hint', { max: COUNT_LIMITS.interests })}
-        options={INTERESTS.map((value) => ({ value, label: t(`vocabulary.interests.${value}`) }))}
+        options={listInterestOptions()}
       />
       <ChipGroup
         {...travelStyle}
         multiple
         label={t('profileForm.travelStyle.label')}
-        options={TRIP_TYPES.map((value) => ({ value, label: t(`vocabulary.tripTypes.${value}`) }))}
+        options={listTripTypeOptions()}
       />
       <TravelCitiesField {...travelCities} />
     </>

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { TEXT_LIMITS } from '../../../domain/limits';
 import { hasLockedFields } from '../../../domain/profileRules';
-import { GENDERS } from '../../../domain/vocabulary';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useProfileField } from '../../hooks/profileForm/useProfileField';
+import { listGenderOptions } from '../../utils/vocabularyOptions';
 import { ChipGroup } from '../Common/ChipGroup';
 import { TextField } from '../Common/TextField';
 import { BirthDateField } from './BirthDateField';
@@ -43,7 +43,7 @@ export function BasicsSection() {
             label={t('profileForm.gender.label')}
             hint={t('profileForm.gender.hint')}
             error={gender.error && t('profileForm.gender.required')}
-            options={GENDERS.map((value) => ({ value, label: t(`vocabulary.genders.${value}`) }))}
+            options={listGenderOptions()}
           />
         </>
       )}

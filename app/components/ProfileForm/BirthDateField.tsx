@@ -20,11 +20,13 @@ import { TextField } from '../Common/TextField';
 type BirthDateFieldProps = {
   value: DateParts;
   error?: string;
+  /** False when an admin edits another member's date, which changes the hint. */
+  isOwnDate?: boolean;
   onChange: (value: DateParts) => void;
 };
 
 /** Three numeric inputs that pass the focus on, so a date takes at most eight keystrokes. */
-export function BirthDateField({ value, error, onChange }: BirthDateFieldProps) {
+export function BirthDateField({ value, error, isOwnDate = true, onChange }: BirthDateFieldProps) {
   const { t } = useTranslation();
   const inputsRef = useRef<(TextInput | null)[]>([]);
 
@@ -40,9 +42,10 @@ export function BirthDateField({ value, error, onChange }: BirthDateFieldProps) 
   // Naming the month exposes a swapped day and month before the date is locked.
   function getHint() {
     const { data: birthDate } = birthDateSchema.safeParse(value);
-    if (!birthDate) return t('profileForm.birthDate.hint');
+    if (!birthDate) return isOwnDate ? t('profileForm.birthDate.hint') : undefined;
     const age = computeAge(birthDate, getToday());
-    return t('profileForm.birthDate.summary', { date: formatDay(birthDate), age });
+    const hintKey = isOwnDate ? 'profileForm.birthDate.summary' : 'admin.facts.birthDateWithAge';
+    return t(hintKey, { date: formatDay(birthDate), age });
   }
 
   return (

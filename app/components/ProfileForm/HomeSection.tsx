@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProfileField } from '../../hooks/profileForm/useProfileField';
+import { formatCityWithCountry } from '../../utils/trips/tripLabels';
 import { PickerField } from '../Common/PickerField';
 import { SwitchRow } from '../Common/SwitchRow';
 import { CityPickerSheet } from '../Pickers/CityPickerSheet';
@@ -19,7 +20,7 @@ export function HomeSection() {
         label={t('profileForm.homeCity.label')}
         placeholder={t('profileForm.homeCity.placeholder')}
         hint={t('profileForm.homeCity.hint')}
-        value={homeCity.value && t('trips.cityWithCountry', { ...homeCity.value })}
+        value={homeCity.value && formatCityWithCountry(homeCity.value)}
         error={homeCity.error && t('profileForm.homeCity.required')}
         onPress={() => setIsPickerOpen(true)}
       />

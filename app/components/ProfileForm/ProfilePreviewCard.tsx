@@ -10,7 +10,7 @@ import { GradientCard } from '../Common/GradientCard';
 import { IconDisc } from '../Common/IconDisc';
 import { MediaImage } from '../Media/MediaImage';
 
-/** A greeting that takes on the name, city and main photo as they are entered. */
+/** Previews the form's current `displayName`, `homeCity` and first photo. */
 export function ProfilePreviewCard() {
   const { t } = useTranslation();
   const { displayName = '', homeCity, photoKeys } = useWatch<ProfileFormValues>();

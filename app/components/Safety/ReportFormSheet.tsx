@@ -5,7 +5,6 @@ import { TEXT_LIMITS } from '../../../domain/limits';
 import { REPORT_REASONS } from '../../../domain/vocabulary';
 import { useReportForm, type ReportSubject } from '../../hooks/safety/useReportForm';
 import { describeFieldError } from '../../services/errorMessages';
-import { isolateText } from '../../utils/isolateText';
 import { AppText } from '../Common/AppText';
 import { Button } from '../Common/Button';
 import { ChipGroup } from '../Common/ChipGroup';
@@ -67,7 +66,7 @@ export function ReportFormSheet({ subject, onBlocked, ...sheetProps }: ReportFor
         icon="ban"
         tone="neutral"
         title={t('safety.report.block')}
-        subtitle={t('safety.report.blockHint', { name: isolateText(subject.member.displayName) })}
+        subtitle={t('safety.report.blockHint', { name: subject.member.displayName })}
         value={block.field.value}
         onChange={block.field.onChange}
       />

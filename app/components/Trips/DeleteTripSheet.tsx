@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TripView } from '../../../domain/contract/trips';
 import { useOperationMutation } from '../../hooks/api/useOperationMutation';
-import { removeCachedTrip, TRIP_DEPENDENT_OPERATIONS } from '../../hooks/trips/tripCache';
+import { invalidateTripQueries, removeCachedTrip } from '../../controllers/trips/tripCache';
 import { showToast } from '../../services/toastService';
 import { formatDayRange } from '../../utils/formatDates';
 import { ConfirmSheet } from '../Common/ConfirmSheet';
@@ -18,9 +18,9 @@ type DeleteTripSheetProps = {
 export function DeleteTripSheet({ trip, isOpen, onClose, onDeleted }: DeleteTripSheetProps) {
   const { t } = useTranslation();
   const { mutate, isPending, isSuccess, disabledReason } = useOperationMutation('deleteTrip', {
-    invalidates: TRIP_DEPENDENT_OPERATIONS,
     onSuccess(_result, { tripId }) {
       removeCachedTrip(tripId);
+      invalidateTripQueries();
       onClose();
       showToast(t('trips.delete.done'));
     },

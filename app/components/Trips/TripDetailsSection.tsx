@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { TEXT_LIMITS } from '../../../domain/limits';
 import { listAvailableAudiences } from '../../../domain/trips';
-import { TRIP_TYPES } from '../../../domain/vocabulary';
 import { useOwnProfile } from '../../hooks/account/useAccount';
 import type { TripFormValues } from '../../hooks/trips/tripFormSchema';
 import { describeFieldError } from '../../services/errorMessages';
+import { listTripTypeOptions } from '../../utils/vocabularyOptions';
 import { ChipGroup } from '../Common/ChipGroup';
 import { Panel } from '../Common/Panel';
 import { SwitchRow } from '../Common/SwitchRow';
@@ -18,10 +18,9 @@ export function TripDetailsSection() {
   const { control } = useFormContext<TripFormValues>();
   const { gender } = useOwnProfile();
 
-  const typeOptions = TRIP_TYPES.map((value) => ({
-    value,
-    label: t(`vocabulary.tripTypes.${value}`),
-    icon: TRIP_APPEARANCE[value].icon,
+  const typeOptions = listTripTypeOptions().map((option) => ({
+    ...option,
+    icon: TRIP_APPEARANCE[option.value].icon,
   }));
   const audienceOptions = listAvailableAudiences(gender).map((value) => ({
     value,

@@ -45,9 +45,13 @@ export function ContentMenuSheet({
     },
   ];
   const readerActions: MenuAction[] = [
-    { label: t('wall.menu.report'), icon: 'flag-outline', onPress: () => setActiveSheet('report') },
     {
-      label: t('wall.menu.block'),
+      label: t('connections.actions.report'),
+      icon: 'flag-outline',
+      onPress: () => setActiveSheet('report'),
+    },
+    {
+      label: t('connections.actions.block'),
       icon: 'ban-outline',
       tone: 'danger',
       onPress: () => setActiveSheet('block'),

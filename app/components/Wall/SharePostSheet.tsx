@@ -27,7 +27,7 @@ export function SharePostSheet({ postId, ...sheetProps }: SharePostSheetProps) {
       label: t('wall.share.link'),
       description: t('wall.share.linkDescription'),
       icon: 'share-outline',
-      onPress: () => void shareText(link).catch(() => showErrorToast(t('wall.share.failed'))),
+      onPress: () => void shareText(link).catch(() => showErrorToast(t('common.shareFailed'))),
     },
   ];
 

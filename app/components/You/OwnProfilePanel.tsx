@@ -6,6 +6,7 @@ import { computeAge } from '../../../domain/days';
 import { sizes, spacing } from '../../constants/theme';
 import { useAccount, useOwnProfile } from '../../hooks/account/useAccount';
 import { getToday } from '../../utils/formatDates';
+import { formatCityWithCountry } from '../../utils/trips/tripLabels';
 import { AppText } from '../Common/AppText';
 import { Button } from '../Common/Button';
 import { Chip } from '../Common/Chip';
@@ -32,7 +33,7 @@ export function OwnProfilePanel() {
         <View style={styles.details}>
           <MemberName member={member} age={computeAge(birthDate, getToday())} variant="figure" />
           <AppText variant="detail" color="hint">
-            {t('you.home', { city: homeCity.name, country: homeCity.country })}
+            {formatCityWithCountry(homeCity)}
           </AppText>
           {openToLocals && (
             <Chip tone="success" size="compact" icon="home" label={t('you.meetsVisitors')} />

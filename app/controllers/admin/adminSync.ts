@@ -48,7 +48,7 @@ const CHANGE_SIGNALS: ChangeSignal[] = [
 /** A change this recent may have happened after the console's first fetch. */
 const RECENT_CHANGE_MS = 10_000;
 
-/** Keeps the console live at the cost of one document a signal. Returns a function that stops. */
+/** Listens to one document per entry of `CHANGE_SIGNALS`. Returns a function that unsubscribes. */
 export function startAdminSync(): () => void {
   const unsubscribers = CHANGE_SIGNALS.map(listenForChanges);
   return () => {

@@ -24,3 +24,11 @@ export const DECISION_KINDS = {
 } as const satisfies Record<string, { tone: Tone; noteKind: keyof typeof NOTE_KINDS }>;
 
 export type DecisionKind = keyof typeof DECISION_KINDS;
+
+/** These hide or restore content, which outdates the admin's own wall and Discover results. */
+export const VISIBILITY_DECISIONS: DecisionKind[] = [
+  'removeContent',
+  'removeProfileContent',
+  'suspendMember',
+  'restoreMember',
+];

@@ -1,7 +1,7 @@
 import type { Input } from '../../../domain/contract';
 import { callOperation } from '../../services/apiService';
 import { enqueueRefetch } from '../../services/query/inFlightFetches';
-import { updateCachedItems } from '../../services/query/operationCache';
+import { invalidateOperations, updateCachedItems } from '../../services/query/operationCache';
 import { enqueueAward } from '../../stores/awardStore';
 import { getCommentsQueryKey, insertCachedComment } from './commentCache';
 import { getPostQueryKey } from './postCache';
@@ -15,6 +15,7 @@ export async function publishComment(input: Input<'createComment'>): Promise<voi
 
   insertCachedComment(postId, isOutdated ? { ...comment, text, isEdited: true } : comment);
   enqueueAward({ sourceId: commentId, reason: 'comment', amount: awardedPoints });
+  invalidateOperations('getPointTotals', 'listPointEntries');
   void refetchPostAndComments(postId);
 }
 
@@ -29,6 +30,7 @@ export async function editComment(input: Input<'editComment'>): Promise<void> {
 
 export async function deleteComment({ postId, commentId }: Input<'deleteComment'>): Promise<void> {
   await callOperation('deleteComment', { postId, commentId });
+  invalidateOperations('getPointTotals', 'listPointEntries');
   // The server decides whether a placeholder remains, so the cache is refetched and not edited.
   await refetchPostAndComments(postId);
 }

@@ -30,7 +30,7 @@ export async function publishPost(submission: PostSubmission): Promise<void> {
     : await callOperation('editPost', input);
 
   showPublishedPost(post);
-  invalidateOperations('listMemberPosts');
+  invalidateOperations('listMemberPosts', 'getPointTotals', 'listPointEntries');
   enqueueAward({ sourceId: post.id, reason: 'post', amount: awardedPoints });
 }
 

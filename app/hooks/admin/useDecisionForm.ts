@@ -3,8 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { createRequiredTextSchema, createTextSchema } from '../../../domain/schemas/fields';
-import { DECISION_KINDS, NOTE_KINDS } from '../../controllers/admin/decisionKinds';
+import {
+  DECISION_KINDS,
+  NOTE_KINDS,
+  VISIBILITY_DECISIONS,
+} from '../../controllers/admin/decisionKinds';
 import type { Decision } from '../../controllers/admin/decisions';
+import { invalidateMemberQueries } from '../../controllers/connections/memberCache';
 import { playHaptic } from '../../services/hapticsService';
 import { showToast } from '../../services/toastService';
 import { useDraftForm } from '../common/useDraftForm';
@@ -22,6 +27,7 @@ export function useDecisionForm({ kind, caseId, submit }: Decision, onDone: () =
   const { runAction, state } = useAdminAction(submit, () => {
     clearDraft();
     onDone();
+    if (VISIBILITY_DECISIONS.includes(kind)) invalidateMemberQueries();
     playHaptic(tone === 'success' ? 'success' : 'medium');
     showToast(t(`admin.decisions.${kind}.done`));
   });

@@ -4,11 +4,10 @@ import { useState } from 'react';
 import type { TripView } from '../../../domain/contract/trips';
 import { encodeIssue, OperationError } from '../../../domain/errors';
 import { showFailure } from '../../services/errorMessages';
-import { invalidateOperations } from '../../services/query/operationCache';
 import type { CitySearch } from '../../utils/discover/activeSearch';
 import { useOperationMutation } from '../api/useOperationMutation';
 import { useDraftForm } from '../common/useDraftForm';
-import { TRIP_DEPENDENT_OPERATIONS, upsertCachedTrip } from './tripCache';
+import { invalidateTripQueries, upsertCachedTrip } from '../../controllers/trips/tripCache';
 import { createTripFormSchema, type TripFormValues } from './tripFormSchema';
 import { useUpcomingTrips } from './useUpcomingTrips';
 
@@ -42,7 +41,7 @@ export function useTripForm(source: TripFormSource, onSaved: (trip: TripView) =>
     },
     onError: showSaveError,
     // A call that failed in transit may still have stored the trip.
-    onSettled: () => invalidateOperations(...TRIP_DEPENDENT_OPERATIONS),
+    onSettled: invalidateTripQueries,
   });
 
   const submitForm = form.handleSubmit(({ city, ...fields }) => {

@@ -1,16 +1,25 @@
-import type { OperationName } from '../../../domain/contract';
 import type { TripView } from '../../../domain/contract/trips';
 import { compareRanges } from '../../../domain/matching/overlaps';
-import { updateCachedItems, updateCachedOutput } from '../../services/query/operationCache';
+import {
+  invalidateOperations,
+  updateCachedItems,
+  updateCachedOutput,
+} from '../../services/query/operationCache';
+import { queryClient } from '../../services/query/queryClient';
 
-/** The operations whose results depend on the member's own trips. */
-export const TRIP_DEPENDENT_OPERATIONS: OperationName[] = [
-  'listUpcomingTrips',
-  'listPastTrips',
-  'listTripMatches',
-  'searchMatches',
-  'getProfile',
-];
+/** Refetches the results that depend on the member's own trips, including every overlap. */
+export function invalidateTripQueries(): void {
+  invalidateOperations(
+    'listUpcomingTrips',
+    'listPastTrips',
+    'listTripMatches',
+    'searchMatches',
+    'getProfile',
+    'listConnections',
+    'getChatPartner',
+  );
+  void queryClient.invalidateQueries({ queryKey: ['listPosts', { city: 'mine' }] });
+}
 
 export function upsertCachedTrip(trip: TripView): void {
   updateCachedOutput('listUpcomingTrips', {}, (trips) =>
