@@ -1,5 +1,6 @@
 import { findOrCreateAccount } from '../../functions/src/accounts/findOrCreateAccount';
 import { checkScreen, expect, test } from './support';
+import { getButton, selectTab } from './support/locators';
 
 // The file name sorts first, so the screenshots show the seed before other tests add to it.
 
@@ -28,7 +29,7 @@ test('the seeded member has trips and points', async ({ server, openAppAs }) => 
   await page.getByRole('button', { name: /^My trips/ }).click();
   await expect(page.getByText(/travelers overlap/)).toHaveCount(3);
   await checkScreen(page, 'seeded-trips');
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Back').click();
   await page.getByRole('button', { name: /^Points/ }).click();
 
   await expect(page.getByText('Like received').first()).toBeVisible();
@@ -40,7 +41,7 @@ test('the seeded member has requests and chats', async ({ server, openAppAs }) =
   await expect(page.getByText('Thabo', { exact: true })).toBeVisible();
   await checkScreen(page, 'seeded-connections');
 
-  await page.getByRole('tab', { name: /^Chats/ }).click();
+  await selectTab(page, 'Chats');
   const chatRow = page.getByRole('button', { name: /^Inês/ });
   await expect(chatRow).toBeVisible();
   await checkScreen(page, 'seeded-chats');

@@ -1,8 +1,8 @@
 import { buildProfileInput, createMember } from '../../dev/seed/factories';
 import { readUser } from '../functions/signIn/signInSteps';
 import { checkScreen, expect, storePhoto, test } from './support';
-import { expectHeading, getTextbox, pressButton } from './support/signUpSteps';
-import { LONG_NAME } from './support/trips';
+import { expectHeading, getTextbox, pressButton } from './support/locators';
+import { LONG_NAME } from './support/members';
 
 const ARABIC_BIO = 'أحب السفر البطيء والأسواق القديمة.';
 

@@ -2,12 +2,8 @@ import { createMember } from '../../dev/seed/factories';
 import { findAccountByEmail } from '../../functions/src/accounts/findAccount';
 import { createEmail } from '../functions/signIn/signInSteps';
 import { checkScreen, expect } from './support';
-import {
-  completeProfileSetup,
-  expectHeading,
-  pressButton,
-  signInByMail,
-} from './support/signUpSteps';
+import { expectHeading, pressButton, selectTab } from './support/locators';
+import { completeProfileSetup, signInByMail } from './support/signUpSteps';
 import {
   buildRelativeRange,
   buildTrip,
@@ -64,7 +60,7 @@ test('two people go from the mailed code to Connected', async ({
 
   const { page: tomas } = await openApp();
   await signInByMail(tomas, tomasEmail);
-  await tomas.getByRole('tab', { name: 'Connections' }).click();
+  await selectTab(tomas, 'Connections');
   await pressButton(tomas, 'Accept, Maya');
 
   await expect(getMatchCard(maya, 'Tomás')).toContainText('Connected');

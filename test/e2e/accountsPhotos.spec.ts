@@ -5,7 +5,8 @@ import sharp from 'sharp';
 import { buildProfileInput, createMember } from '../../dev/seed/factories';
 import { readUser } from '../functions/signIn/signInSteps';
 import { checkScreen, expect, storePhoto, test } from './support';
-import { createImage, expectHeading, pickImages, pressButton } from './support/signUpSteps';
+import { expectHeading, pressButton } from './support/locators';
+import { createImage, pickImages } from './support/signUpSteps';
 import { stackConfig } from './support/stack';
 
 let member;

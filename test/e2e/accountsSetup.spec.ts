@@ -1,17 +1,9 @@
 import { createMember } from '../../dev/seed/factories';
 import { readUser } from '../functions/signIn/signInSteps';
 import { checkScreen, expect, test } from './support';
-import {
-  advanceToAboutStep,
-  chooseCity,
-  createImage,
-  expectHeading,
-  fillBasics,
-  getTextbox,
-  pickImages,
-  pressButton,
-} from './support/signUpSteps';
-import { LONG_NAME } from './support/trips';
+import { chooseCity, expectHeading, getTextbox, pressButton } from './support/locators';
+import { LONG_NAME } from './support/members';
+import { advanceToAboutStep, createImage, fillBasics, pickImages } from './support/signUpSteps';
 
 let newcomer;
 

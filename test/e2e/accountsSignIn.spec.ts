@@ -1,13 +1,9 @@
 import { createMember } from '../../dev/seed/factories';
 import { createEmail, toWrongCode } from '../functions/signIn/signInSteps';
 import { checkScreen, expect, readSignInCode, test } from './support';
-import {
-  expectHeading,
-  getTextbox,
-  pressButton,
-  requestSignInCode,
-  signInByMail,
-} from './support/signUpSteps';
+import { expectHeading, getTextbox, pressButton } from './support/locators';
+import { dropResponse } from './support/network';
+import { requestSignInCode, signInByMail } from './support/signUpSteps';
 
 test('an invalid address is explained beside the field', async ({ openApp }) => {
   const { page } = await openApp();
@@ -73,10 +69,6 @@ test('a mistyped address can be changed', async ({ openApp }) => {
 test('the same code works again after a lost response', async ({ openApp }) => {
   const { page, allowError } = await openApp();
   allowError(/ERR_FAILED/);
-  async function dropResponse(route) {
-    await route.fetch();
-    await route.abort();
-  }
   await page.route('**/verifyCode', dropResponse, { times: 1 });
   await signInByMail(page, createEmail());
   await expect(page.getByRole('alert')).toContainText("That didn't go through");

@@ -1,6 +1,7 @@
 import { createMember, patchUser } from '../../dev/seed/factories';
 import { checkScreen, expect, test } from './support';
-import { createImage, expectHeading, pickImages, pressButton } from './support/signUpSteps';
+import { expectHeading, pressButton } from './support/locators';
+import { createImage, pickImages } from './support/signUpSteps';
 
 test('Pending lock', async ({ server, openAppAs }) => {
   const member = await createMember(server, { status: 'pending' });

@@ -3,16 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { isolateText } from '../../app/utils/isolateText';
 import { buildProfileInput } from '../../dev/seed/factories';
 import { checkScreen, expect, readMail, storePhoto, test } from './support';
-import {
-  confirmSheet,
-  createAdmin,
-  createUniqueMember,
-  findCard,
-  pressButton,
-  selectTab,
-} from './support/moderation';
-
-const ADMIN_CALLABLE = '**/us-central1/admin';
+import { getSheet, pressButton, selectTab, submitSheet } from './support/locators';
+import { createAdmin, createUniqueMember, findCard } from './support/moderation';
+import { abortOperation, interceptOperation } from './support/network';
 
 test('a rejected profile is edited and then approved', async ({ server, openAppAs }) => {
   const admin = await createAdmin(server);
@@ -29,7 +22,7 @@ test('a rejected profile is edited and then approved', async ({ server, openAppA
   await expect(page.getByText('Please fill this in.')).toBeVisible();
   await page.getByRole('textbox', { name: 'Reason' }).fill('Please say more about yourself.');
   await checkScreen(page, 'admin-decision-sheet');
-  await confirmSheet(page, 'Reject profile');
+  await submitSheet(page, 'Reject profile');
 
   await expect(memberPage.getByText('Please say more about yourself.')).toBeVisible();
   expect((await readMail(member.user.email)).text).toContain('Please say more about yourself.');
@@ -40,7 +33,7 @@ test('a rejected profile is edited and then approved', async ({ server, openAppA
   await findCard(page, `Profile of ${member.name}`);
   await expect(card).toContainText('I collect night trains.');
   await pressButton(card, 'Approve');
-  await confirmSheet(page, 'Approve profile');
+  await submitSheet(page, 'Approve profile');
 
   await expect(memberPage.getByRole('button', { name: 'Open Discover' })).toBeVisible();
   expect((await readMail(member.user.email)).subject).toBe('Your Wayfellow profile is approved');
@@ -60,11 +53,11 @@ test('Audit log', async ({ server, openAppAs }) => {
   const card = await findCard(page, `ID check of ${member.name}`);
   await checkScreen(page, 'admin-ids');
   await pressButton(card, 'Selfie');
-  await expect(page.getByRole('dialog').getByText('2 of 2')).toBeVisible();
-  await confirmSheet(page, 'Close');
+  await expect(getSheet(page).getByText('2 of 2')).toBeVisible();
+  await submitSheet(page, 'Close');
   await pressButton(card, 'Reject');
   await page.getByRole('textbox', { name: 'Note' }).fill('Too blurry to read.');
-  await confirmSheet(page, 'Reject ID');
+  await submitSheet(page, 'Reject ID');
 
   await selectTab(page, 'Log');
   await expect(page.getByText(admin.name)).toHaveText([
@@ -92,7 +85,7 @@ test('a support message arrives live and is answered by mail', async ({ server, 
   await page.getByRole('textbox', { name: 'Answer' }).fill('Open You, then Edit.');
   await expect(page.getByText('gets your answer')).toHaveCSS('direction', 'ltr');
   await checkScreen(page, 'admin-answer-sheet');
-  await confirmSheet(page, 'Send and close');
+  await submitSheet(page, 'Send and close');
 
   await expect(card).toBeHidden();
   expect((await readMail(member.user.email)).text).toContain('Open You, then Edit.');
@@ -110,7 +103,7 @@ test('a decision that another admin made first is explained', async ({ server, o
 
   await expect(page.getByText('This changed while you were looking')).toBeVisible();
   await checkScreen(page, 'admin-stale-decision');
-  await confirmSheet(page, 'Take another look');
+  await submitSheet(page, 'Take another look');
 });
 
 test('an admin finds, corrects, suspends and restores a member', async ({ server, openAppAs }) => {
@@ -126,40 +119,38 @@ test('an admin finds, corrects, suspends and restores a member', async ({ server
   await searchField.fill('IBANEZ');
   await expect(page.getByRole('button', { name: member.name })).toBeVisible();
   await checkScreen(page, 'admin-users');
-  await pressButton(page, member.name);
+  await pressButton(page, new RegExp(member.name));
   await expect(page.getByRole('button', { name: admin.name })).toBeVisible();
 
-  await pressButton(page, 'Correct locked details');
+  await pressButton(page, /^Correct locked details/);
   await page.getByRole('textbox', { name: 'Year' }).fill('1985');
   await checkScreen(page, 'admin-correction-sheet');
-  await confirmSheet(page, 'Save correction');
+  await submitSheet(page, 'Save correction');
   await expect(page.getByText('12 Apr 1985')).toBeVisible();
 
-  await pressButton(page, 'Suspend');
-  await confirmSheet(page, 'Suspend member');
+  await pressButton(page, /^Suspend/);
+  await submitSheet(page, 'Suspend member');
   await expect(page.getByRole('button', { name: 'Restore' })).toBeVisible();
   await checkScreen(page, 'admin-member');
 
-  await pressButton(page, 'Restore');
-  await confirmSheet(page, 'Restore member');
+  await pressButton(page, /^Restore/);
+  await submitSheet(page, 'Restore member');
   await expect(page.getByRole('button', { name: 'Suspend' })).toBeVisible();
 });
 
 test('the console has error, empty and offline states', async ({ server, openAppAs }) => {
-  const { page, allowError, goOffline } = await openAppAs((await createAdmin(server)).id, '/admin');
+  const person = await openAppAs((await createAdmin(server)).id, '/admin');
+  const { page, goOffline } = person;
   await expect(page.getByRole('group').first()).toBeVisible();
-  allowError(/net::ERR_FAILED/);
 
-  await page.route(ADMIN_CALLABLE, (route) => route.abort());
+  await abortOperation(person, 'listReports');
   await selectTab(page, 'Reports');
   await expect(page.getByText("That didn't load")).toBeVisible();
   await checkScreen(page, 'admin-error');
 
   // The shared backend is seeded, so no real queue is ever empty.
-  await page.route(ADMIN_CALLABLE, (route) =>
-    route.request().postDataJSON().data.operation === 'listIdChecks'
-      ? route.fulfill({ json: { result: { items: [], nextCursor: null } } })
-      : route.continue(),
+  await interceptOperation(person, 'listIdChecks', (route) =>
+    route.fulfill({ json: { result: { items: [], nextCursor: null } } }),
   );
   await selectTab(page, 'IDs');
   await expect(page.getByText('No IDs waiting')).toBeVisible();

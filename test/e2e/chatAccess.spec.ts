@@ -1,20 +1,9 @@
 import { eraseChatData } from '../../functions/src/chat/eraseChatData';
 import { checkScreen, expect, test } from './support';
-import {
-  createChatPair,
-  getBubble,
-  getChatCard,
-  getChatsTab,
-  getMessageInput,
-  sendText,
-} from './support/chat';
-import {
-  connectMembers,
-  createNamedMembers,
-  getButton,
-  getSheet,
-  setBlocked,
-} from './support/connections';
+import { createChatPair, getBubble, getChatCard, getMessageInput, sendText } from './support/chat';
+import { connectMembers, setBlocked } from './support/connections';
+import { getButton, getSheet, getTab } from './support/locators';
+import { createNamedMembers } from './support/members';
 
 test('Chat gate', async ({ server, openAppAs }) => {
   const [ana, ben] = await createNamedMembers(server, 'Ana', 'Ben');
@@ -87,5 +76,5 @@ test("a deleted user's unread messages reach 0 and stay there", async ({ server,
   await page.goto('/chats');
 
   await expect(card).toHaveAccessibleName(/Message removed$/);
-  await expect(getChatsTab(page)).toHaveAccessibleName('Chats');
+  await expect(getTab(page, 'Chats')).toHaveAccessibleName('Chats');
 });

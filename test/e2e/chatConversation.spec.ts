@@ -15,8 +15,11 @@ import {
   readMessageBodies,
   sendText,
 } from './support/chat';
-import { connectMembers, createNamedMembers, getButton, getSheet } from './support/connections';
-import { abortOperation, buildTrip, LONG_NAME } from './support/trips';
+import { connectMembers } from './support/connections';
+import { getButton, getSheet } from './support/locators';
+import { createNamedMembers, LONG_NAME } from './support/members';
+import { abortOperation } from './support/network';
+import { buildTrip } from './support/trips';
 
 test('a conversation shows days, links, photos and the overlap', async ({ server, openAppAs }) => {
   const { ana, ben, addHistory } = await createChatPair(server, LONG_NAME);
@@ -124,7 +127,7 @@ test('a post sent to a connection shows as a card that opens it', async ({ serve
   await expect(getButton(page, 'Send to Ben')).toBeVisible();
   await checkScreen(page, 'send-post');
   await getButton(page, 'Send to Ben').click();
-  await expect(page.getByRole('dialog').getByText('Sent', { exact: true })).toBeVisible();
+  await expect(getSheet(page).getByText('Sent', { exact: true })).toBeVisible();
 
   const { page: benPage } = await openAppAs(ben.id, `/chat/${ana.id}`);
   await getBubble(benPage, 'Ride tram 12 early.').getByRole('button').click();
@@ -146,14 +149,14 @@ test('opening the open conversation again does not stack it', async ({ server, o
 
 test('the list offers Retry if the partners fail to load', async ({ server, openAppAs }) => {
   const [ana, ben] = await createNamedMembers(server, 'Ana', 'Ben');
-  const { page, allowError } = await openAppAs(ana.id, '/chats');
-  allowError(/net::ERR_FAILED/);
-  const restoreOperation = await abortOperation(page, 'listChatPartners');
+  const person = await openAppAs(ana.id, '/chats');
+  const { page } = person;
+  const stopAborting = await abortOperation(person, 'listChatPartners');
   await connectMembers(ana, ben);
   await expect(page.getByRole('heading', { name: "That didn't load" })).toBeVisible();
   await checkScreen(page, 'chats-error');
 
-  await restoreOperation();
+  stopAborting();
   await getButton(page, 'Retry').click();
 
   await expect(getChatCard(page, 'Ben')).toBeVisible();

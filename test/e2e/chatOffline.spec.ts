@@ -9,14 +9,10 @@ import {
   readMessageBodies,
   readMessages,
   sendText,
-  waitForOfflineCache,
 } from './support/chat';
-import {
-  connectMembers,
-  getButton,
-  sendAction,
-  waitForDeviceRegistration,
-} from './support/connections';
+import { connectMembers, sendAction, waitForDeviceRegistration } from './support/connections';
+import { getButton, selectTab } from './support/locators';
+import { waitForOfflineCache } from './support/network';
 import { createImage, pickImages, signInByMail } from './support/signUpSteps';
 import { buildTrip, getMatchCard } from './support/trips';
 
@@ -152,9 +148,8 @@ test('an offline cold start shows what each tab last had', async ({ server, open
     Wall: page.getByRole('article', { name: /^Post by/ }).first(),
     Chats: getChatCard(page, 'Ben').getByRole('img', { name: '1 unread message' }),
   };
-  const openTab = (name) => page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
   for (const [name, content] of Object.entries(contentByTab)) {
-    await openTab(name);
+    await selectTab(page, name);
     await expect(content).toBeVisible();
   }
   await waitForOfflineCache(page, ana, 'listPosts');
@@ -163,7 +158,7 @@ test('an offline cold start shows what each tab last had', async ({ server, open
   await page.goto('/connections/connected');
 
   for (const [name, content] of Object.entries(contentByTab)) {
-    await openTab(name);
+    await selectTab(page, name);
     await expect(content).toBeVisible();
     await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
   }

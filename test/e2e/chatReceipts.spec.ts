@@ -4,11 +4,11 @@ import {
   expectStatus,
   getBubble,
   getChatCard,
-  getChatsTab,
   getMessageInput,
   sendText,
 } from './support/chat';
-import { getButton, waitForDeviceRegistration } from './support/connections';
+import { waitForDeviceRegistration } from './support/connections';
+import { getButton, getTab } from './support/locators';
 
 function setVisibility(page, visibilityState) {
   return page.evaluate((value) => {
@@ -26,7 +26,7 @@ test('Read receipt', async ({ server, openAppAs }) => {
   const { page: benPage } = await openAppAs(ben.id, '/chats');
   await expectStatus(anaPage, 'Coffee at nine?', 'Delivered');
   await expect(getChatCard(benPage, 'Ana')).toHaveAccessibleName(/1 unread message/);
-  await expect(getChatsTab(benPage)).toHaveAccessibleName(/1/);
+  await expect(getTab(benPage, 'Chats')).toHaveAccessibleName(/1/);
 
   await getChatCard(benPage, 'Ana').click();
   await expectStatus(anaPage, 'Coffee at nine?', 'Seen');

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect } from './support';
-import { connectMembers, getButton, getSheet, getTab } from './support/connections';
+import { connectMembers } from './support/connections';
+import { getButton, getSheet, selectTab } from './support/locators';
 import { buildTrip, getCityId, getMatchCard, test } from './support/trips';
 import { selectMyCities } from './support/wall';
 
@@ -22,10 +23,10 @@ function createCityPost(author) {
 /** Loads the partner into the cached Discover and wall lists, then opens the conversation. */
 async function visitPartner(page, partnerName) {
   await expect(getMatchCard(page, partnerName)).toBeVisible();
-  await getTab(page, 'Wall').click();
+  await selectTab(page, 'Wall');
   await selectMyCities(page);
   await expect(getPostCard(page, partnerName)).toBeVisible();
-  await getTab(page, 'Connections').click();
+  await selectTab(page, 'Connections');
   await getButton(page, `Message, ${partnerName}`).click();
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeEnabled();
 }
@@ -33,10 +34,10 @@ async function visitPartner(page, partnerName) {
 async function expectPartnerHidden(page, ownName, partnerName) {
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeDisabled();
   await getButton(page, 'Back').click();
-  await getTab(page, 'Wall').click();
+  await selectTab(page, 'Wall');
   await expect(getPostCard(page, ownName)).toBeVisible();
   await expect(getPostCard(page, partnerName)).toBeHidden();
-  await getTab(page, 'Discover').click();
+  await selectTab(page, 'Discover');
   await expect(page.getByText('No travelers match; widen your dates or filters.')).toBeVisible();
 }
 

@@ -4,13 +4,9 @@ import { format } from 'date-fns/format';
 import { readDevicesOfMember } from '../../functions/src/push/devices';
 import { readConnection } from '../functions/connections/support';
 import { checkScreen, expect, test } from './support';
-import {
-  createNamedMembers,
-  getButton,
-  getSheet,
-  sendAction,
-  waitForDeviceRegistration,
-} from './support/connections';
+import { sendAction, waitForDeviceRegistration } from './support/connections';
+import { getButton, getSheet } from './support/locators';
+import { createNamedMembers } from './support/members';
 
 const listIncoming = async (member) =>
   (await member.call('listConnections', { list: 'incoming' })).items;
@@ -92,7 +88,7 @@ test('signing out unregisters the device token', async ({ server, openAppAs }) =
   await waitForDeviceRegistration(server, ana);
 
   await page.getByRole('button', { name: /^Sign out/ }).click();
-  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await getButton(getSheet(page), 'Sign out').click();
 
   await expect.poll(() => readDevicesOfMember(server, ana.id)).toEqual([]);
 });

@@ -1,17 +1,10 @@
 import { isolateText } from '../../app/utils/isolateText';
 import { checkScreen, expect, test } from './support';
-import { waitForOfflineCache } from './support/chat';
-import {
-  connectMembers,
-  createNamedMembers,
-  getButton,
-  getSheet,
-  getTab,
-  RIGHT_TO_LEFT_NAME,
-  sendAction,
-  setBlocked,
-} from './support/connections';
-import { abortOperation, buildTrip, LONG_NAME } from './support/trips';
+import { connectMembers, sendAction, setBlocked } from './support/connections';
+import { getButton, getSheet, getTab, selectTab } from './support/locators';
+import { createNamedMembers, LONG_NAME, RIGHT_TO_LEFT_NAME } from './support/members';
+import { abortOperation, waitForOfflineCache } from './support/network';
+import { buildTrip } from './support/trips';
 
 const getCard = (page, name) => page.getByRole('group', { name });
 
@@ -31,7 +24,7 @@ test('an incoming request shows its note and overlap, and a tick once accepted',
 
   await getButton(card, `Accept, ${LONG_NAME}`).click();
 
-  await expect(page.getByRole('tab', { name: 'Connections, 1' })).toBeVisible();
+  await expect(getTab(page, 'Connections, 1')).toBeVisible();
   await expect(getTab(page, 'Connected, 1')).toBeVisible();
   await checkScreen(page, 'connections-accepted');
   await expect(card).toContainText('Accepted');
@@ -54,17 +47,17 @@ test('a request appears and disappears without a refresh', async ({ server, open
 test('a failed cancel is rolled back and can be retried', async ({ server, openAppAs }) => {
   const [ana, ben] = await createNamedMembers(server, 'Ana', 'Ben');
   await sendAction(ana, 'request', ben);
-  const { page, allowError } = await openAppAs(ana.id, '/connections');
+  const person = await openAppAs(ana.id, '/connections');
+  const { page } = person;
   await expect(getCard(page, 'Ben')).toBeVisible();
   await checkScreen(page, 'connections-outgoing');
-  allowError(/net::ERR_FAILED/);
-  const stopAborting = await abortOperation(page, 'updateConnection');
+  const stopAborting = await abortOperation(person, 'updateConnection');
 
   await getButton(page, 'Cancel, Ben').click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await expect(getCard(page, 'Ben')).toBeVisible();
 
-  await stopAborting();
+  stopAborting();
   await getButton(page, 'Retry').click();
   await expect(page.getByRole('heading', { name: 'No requests waiting' })).toBeVisible();
   await expect
@@ -80,8 +73,8 @@ test('each visit opens on the list that has something to act on', async ({ serve
   await sendAction(cleo, 'request', ana);
   await expect(getTab(page, 'Incoming, 1')).toHaveAttribute('aria-selected', 'false');
 
-  await getTab(page, 'You').click();
-  await page.getByRole('tab', { name: 'Connections, 1' }).click();
+  await selectTab(page, 'You');
+  await selectTab(page, 'Connections, 1');
 
   await expect(getButton(page, 'Accept, Cleo')).toBeVisible();
 });
@@ -156,7 +149,7 @@ test('a list that was never selected is available offline', async ({ server, ope
   await waitForOfflineCache(page, ana, 'Lunch on Monday?');
 
   await goOffline();
-  await getTab(page, 'Outgoing').click();
+  await selectTab(page, 'Outgoing');
 
   await expect(getCard(page, 'Cleo')).toBeVisible();
 });
@@ -164,14 +157,14 @@ test('a list that was never selected is available offline', async ({ server, ope
 test('a list that failed to load can be retried', async ({ server, openAppAs }) => {
   const [ana, ben] = await createNamedMembers(server, 'Ana', 'Ben');
   await connectMembers(ana, ben);
-  const { page, allowError } = await openAppAs(ana.id, '/you');
-  allowError(/net::ERR_FAILED/);
-  const stopAborting = await abortOperation(page, 'listConnections');
-  await getTab(page, 'Connections').click();
+  const person = await openAppAs(ana.id, '/you');
+  const { page } = person;
+  const stopAborting = await abortOperation(person, 'listConnections');
+  await selectTab(page, 'Connections');
   await expect(page.getByRole('heading', { name: "That didn't load" })).toBeVisible();
   await checkScreen(page, 'connections-error');
 
-  await stopAborting();
+  stopAborting();
   await getButton(page, 'Retry').click();
 
   await expect(getCard(page, 'Ben')).toBeVisible();

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { SEEDED_EMAIL_SUFFIX } from '../../dev/project';
 import { createMember } from '../../dev/seed/factories';
 import { checkScreen, expect, test } from './support';
+import { getTab } from './support/locators';
 
 test('the dev menu signs in as a seeded member', async ({ server, openApp }) => {
   const email = `${randomUUID()}${SEEDED_EMAIL_SUFFIX}`;
@@ -14,13 +15,13 @@ test('the dev menu signs in as a seeded member', async ({ server, openApp }) => 
   await checkScreen(page, 'dev-menu');
   await page.getByRole('button', { name: email }).click();
 
-  await expect(page.getByRole('tab', { name: 'Discover' })).toBeVisible();
+  await expect(getTab(page, 'Discover')).toBeVisible();
 });
 
 test('a device that started offline reaches the server again', async ({ server, openAppAs }) => {
   const [member, requester] = await Promise.all([createMember(server), createMember(server)]);
   const { page, goOffline, goOnline } = await openAppAs(member.id);
-  await expect(page.getByRole('tab', { name: 'Discover' })).toBeVisible();
+  await expect(getTab(page, 'Discover')).toBeVisible();
 
   await goOffline();
   await page.reload();

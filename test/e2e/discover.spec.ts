@@ -1,12 +1,14 @@
+import { PAGE_SIZE } from '../../domain/limits';
 import { checkScreen, expect } from './support';
+import { expectHeading, getButton, scrollToItem, selectTab } from './support/locators';
+import { LONG_NAME, RIGHT_TO_LEFT_NAME } from './support/members';
+import { abortOperation } from './support/network';
 import {
-  abortOperation,
   buildJuneRange,
   buildRelativeRange,
   buildTrip,
   getCityId,
   getMatchCard,
-  LONG_NAME,
   NEXT_YEAR,
   selectCity,
   selectDay,
@@ -32,12 +34,12 @@ test('Discover opens on the next trip, and a chip selects another', async ({
 }) => {
   const laterTrip = buildJuneRange(21, 25);
   await createTraveler(LONG_NAME, [buildTrip('Tallinn')], { verification: 'verified' });
-  await createTraveler('ليلى الحسن', [buildTrip('Tallinn', buildJuneRange(19, 22))]);
+  await createTraveler(RIGHT_TO_LEFT_NAME, [buildTrip('Tallinn', buildJuneRange(19, 22))]);
   await createTraveler('Rasa', [buildTrip('Riga', laterTrip)]);
   const viewer = await createTraveler('Vera', [buildTrip('Riga', laterTrip), buildTrip('Tallinn')]);
   const { page } = await openAppAs(viewer.id, '/discover');
 
-  await expect(page.getByRole('article')).toContainText([LONG_NAME, 'ليلى الحسن']);
+  await expect(page.getByRole('article')).toContainText([LONG_NAME, RIGHT_TO_LEFT_NAME]);
   await expect(getMatchCard(page, LONG_NAME)).toContainText('You both like hiking');
   await checkScreen(page, 'discover');
 
@@ -109,7 +111,7 @@ test('a search longer than 366 days is refused', async ({ createTraveler, openAp
   await selectDay(page, `${NEXT_YEAR + 1}-06-20`);
 
   await expect(page.getByRole('alert')).toHaveText('Choose 366 days or fewer.');
-  await expect(page.getByRole('button', { name: 'Search', exact: true })).toBeDisabled();
+  await expect(getButton(page, 'Search')).toBeDisabled();
 });
 
 test('results refresh when Discover regains focus', async ({ createTraveler, openAppAs }) => {
@@ -117,25 +119,42 @@ test('results refresh when Discover regains focus', async ({ createTraveler, ope
   const { page } = await openAppAs(viewer.id, '/discover');
   await expect(page.getByRole('heading', { name: '0 travelers' })).toBeVisible();
 
-  await page.getByRole('tab', { name: 'You' }).click();
+  await selectTab(page, 'You');
   await createTraveler('Nils', [buildTrip('Tartu')]);
-  await page.getByRole('tab', { name: 'Discover' }).click();
+  await selectTab(page, 'Discover');
 
   await expect(getMatchCard(page, 'Nils')).toBeVisible();
+});
+
+test('scrolling loads the matches after the first page', async ({ createTraveler, openAppAs }) => {
+  await Promise.all(
+    Array.from({ length: PAGE_SIZE }, (_, index) =>
+      createTraveler(`Traveler ${index}`, [buildTrip('Daugavpils')]),
+    ),
+  );
+  // One shared day ranks this member below the whole first page.
+  await createTraveler('Nils', [buildTrip('Daugavpils', buildJuneRange(20, 25))]);
+  const viewer = await createTraveler('Vera', [buildTrip('Daugavpils')]);
+  const { page } = await openAppAs(viewer.id, '/discover');
+  await expectHeading(page, `${PAGE_SIZE + 1} travelers`);
+
+  await scrollToItem(getMatchCard(page, 'Nils'));
+
+  await expect(getMatchCard(page, 'Nils')).toContainText('1 day together');
 });
 
 test('a failed search is retried', async ({ createTraveler, openAppAs }) => {
   await createTraveler('Nils', [buildTrip('Kaunas')]);
   const viewer = await createTraveler('Vera', [buildTrip('Kaunas')]);
-  const { page, allowError } = await openAppAs(viewer.id, '/discover');
+  const person = await openAppAs(viewer.id, '/discover');
+  const { page } = person;
   await expect(getMatchCard(page, 'Nils')).toBeVisible();
-  allowError(/ERR_FAILED/);
-  const restoreOperation = await abortOperation(page, 'searchMatches');
+  const stopAborting = await abortOperation(person, 'searchMatches');
 
   await page.getByRole('radio', { name: 'My route' }).click();
   await expect(page.getByRole('heading', { name: "That didn't load" })).toBeVisible();
   await checkScreen(page, 'discover-error');
-  await restoreOperation();
+  stopAborting();
   await page.getByRole('button', { name: 'Retry' }).click();
 
   await expect(getMatchCard(page, 'Nils')).toBeVisible();

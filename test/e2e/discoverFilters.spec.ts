@@ -1,11 +1,11 @@
 import { checkScreen, expect } from './support';
+import { submitSheet } from './support/locators';
 import {
   buildJuneRange,
   buildTrip,
   getCityId,
   getMatchCard,
   NEXT_YEAR,
-  submitSheet,
   test,
 } from './support/trips';
 

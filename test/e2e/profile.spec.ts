@@ -1,14 +1,9 @@
 import { buildProfileInput } from '../../dev/seed/factories';
 import { linkPaths } from '../../domain/links';
 import { checkScreen, expect, storePhoto } from './support';
-import {
-  buildJuneRange,
-  buildTrip,
-  getMatchCard,
-  LONG_NAME,
-  submitSheet,
-  test,
-} from './support/trips';
+import { getSheet, submitSheet } from './support/locators';
+import { LONG_NAME } from './support/members';
+import { buildJuneRange, buildTrip, getMatchCard, test } from './support/trips';
 
 test('a card opens a profile with what the two members share', async ({
   createTraveler,
@@ -75,7 +70,7 @@ test('a photo opens in the viewer', async ({ server, createTraveler, openAppAs }
 
   await page.getByRole('button', { name: 'Photo 2 of 2' }).click();
 
-  await expect(page.getByRole('dialog', { name: 'Photos' })).toContainText('2 of 2');
+  await expect(getSheet(page, 'Photos')).toContainText('2 of 2');
   await checkScreen(page, 'profile-photo');
 });
 
@@ -89,10 +84,7 @@ test('a profile is not available after it is blocked from its menu', async ({
 
   await page.getByRole('button', { name: 'More options' }).click();
   await page.getByRole('button', { name: 'Block' }).click();
-  await page
-    .getByRole('dialog', { name: 'Block this person?' })
-    .getByRole('button', { name: 'Block' })
-    .click();
+  await getSheet(page, 'Block this person?').getByRole('button', { name: 'Block' }).click();
 
   await expect(page.getByRole('heading', { name: 'Not available' })).toBeVisible();
   await checkScreen(page, 'profile-unavailable');

@@ -1,13 +1,7 @@
 import { buildPostInput } from '../../dev/seed/wallFactories';
 import { checkScreen, expect, storePhoto, test } from './support';
-import {
-  confirmSheet,
-  createAdmin,
-  createUniqueMember,
-  findCard,
-  pressButton,
-  selectTab,
-} from './support/moderation';
+import { getSheet, pressButton, selectTab, submitSheet } from './support/locators';
+import { createAdmin, createUniqueMember, findCard } from './support/moderation';
 
 async function createSpamPost(server) {
   const author = await createUniqueMember(server, 'Gus');
@@ -20,7 +14,7 @@ async function createSpamPost(server) {
 async function openReportSheet(page) {
   await pressButton(page, 'Post options');
   await pressButton(page, 'Report');
-  await expect(page.getByRole('dialog', { name: 'Report this post' })).toBeVisible();
+  await expect(getSheet(page, 'Report this post')).toBeVisible();
 }
 
 test('a reported post is removed by an admin', async ({ server, openAppAs }) => {
@@ -34,7 +28,7 @@ test('a reported post is removed by an admin', async ({ server, openAppAs }) => 
   await page.getByRole('radio', { name: 'Spam or scam' }).click();
   await page.getByRole('textbox', { name: 'Anything to add?' }).fill('He asked for a deposit.');
   await checkScreen(page, 'report-sheet');
-  await confirmSheet(page, 'Send report');
+  await submitSheet(page, 'Send report');
 
   const { page: adminPage } = await openAppAs((await createAdmin(server)).id, '/admin');
   await selectTab(adminPage, 'Reports');
@@ -43,7 +37,7 @@ test('a reported post is removed by an admin', async ({ server, openAppAs }) => 
   await expect(card).toContainText('He asked for a deposit.');
   await checkScreen(adminPage, 'admin-reports');
   await pressButton(card, 'Remove');
-  await confirmSheet(adminPage, 'Remove content');
+  await submitSheet(adminPage, 'Remove content');
   await expect(card).toBeHidden();
 
   await page.reload();
@@ -62,12 +56,12 @@ test('a report keeps its note when closed, and can block the author too', async 
   await openReportSheet(page);
   await page.getByRole('radio', { name: 'Harassment or abuse' }).click();
   await noteField.fill('Not the first time.');
-  await confirmSheet(page, 'Close');
+  await submitSheet(page, 'Close');
   await openReportSheet(page);
   await expect(noteField).toHaveValue('Not the first time.');
 
   await page.getByRole('switch', { name: 'Block them too' }).click();
-  await confirmSheet(page, 'Send report and block');
+  await submitSheet(page, 'Send report and block');
 
   const { items } = await reporter.call('listBlockedMembers', {});
   expect(items).toMatchObject([{ memberId: author.id }]);

@@ -2,8 +2,10 @@ import { buildPostInput } from '../../dev/seed/wallFactories';
 import { linkPaths } from '../../domain/links';
 import { buildPairId } from '../../domain/pairs';
 import { expect, test } from './support';
-import { connectMembers, createNamedMembers, getButton } from './support/connections';
+import { connectMembers } from './support/connections';
 import { trackListeners } from './support/listeners';
+import { getButton } from './support/locators';
+import { createNamedMembers } from './support/members';
 
 /** Occurs in the city data and in no other module. */
 const CITY_NAME = 'Thiruvananthapuram';

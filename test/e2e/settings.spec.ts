@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { createMember } from '../../dev/seed/factories';
 import { getNotificationSettings } from '../../functions/src/push/collections';
 import { checkScreen, expect, test } from './support';
+import { getSheet } from './support/locators';
 
 test('a notification switch is stored for the server', async ({ server, openAppAs }) => {
   const member = await createMember(server, { email: `mia.${Date.now()}@example.test` });
@@ -92,7 +93,7 @@ test("signing out removes the member's data from the device", async ({ server, o
 
   await page.getByRole('button', { name: /^Sign out/ }).click();
   await checkScreen(page, 'sign-out-sheet');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await getSheet(page).getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(member.id);

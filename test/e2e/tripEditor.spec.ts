@@ -1,4 +1,6 @@
 import { checkScreen, expect } from './support';
+import { getButton } from './support/locators';
+import { dropResponse, interceptOperation } from './support/network';
 import {
   buildJuneRange,
   buildRelativeRange,
@@ -31,7 +33,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Kiritimati']) {
   }) => {
     const member = await createTraveler('Vera');
     const { page } = await openAppAs(member.id, '/trips', { timezoneId });
-    await page.getByRole('button', { name: 'Add a trip', exact: true }).click();
+    await getButton(page, 'Add a trip').click();
 
     await selectCity(page, 'Lisbon');
     await selectTripDates(page, buildJuneRange(10, 20));
@@ -126,18 +128,14 @@ test('a draft left by a lost response does not overwrite the stored trip', async
   openAppAs,
 }) => {
   const member = await createTraveler('Vera');
-  const { page, allowError } = await openAppAs(member.id, '/trip');
+  const person = await openAppAs(member.id, '/trip');
+  const { page } = person;
   await selectCity(page, 'Valletta');
   await selectTripDates(page, buildRelativeRange(2, 3));
-  allowError(/ERR_FAILED/);
-  await page.route('**/member', async (route) => {
-    if (!route.request().postData()?.includes('"saveTrip"')) return route.fallback();
-    await route.fetch();
-    return route.abort();
-  });
+  const stopIntercepting = await interceptOperation(person, 'saveTrip', dropResponse);
   await page.getByRole('button', { name: 'Save trip' }).click();
   await expect(page.getByText("That didn't go through.")).toBeVisible();
-  await page.unroute('**/member');
+  stopIntercepting();
 
   await selectCity(page, 'Windhoek');
   await page.getByRole('button', { name: 'Save trip' }).press('Enter');

@@ -5,7 +5,8 @@ import type { Input } from '../../domain/contract';
 import { PAGE_SIZE } from '../../domain/limits';
 import type { ServerContext } from '../../functions/src/core/context';
 import { checkScreen, expect } from './support';
-import { buildRelativeRange, buildTrip, submitSheet, test } from './support/trips';
+import { submitSheet } from './support/locators';
+import { buildRelativeRange, buildTrip, test } from './support/trips';
 
 /** Saves `trip` with the server's clock at its `startDate`, which can then be in the past. */
 function saveBackdatedTrip(server: ServerContext, memberId: string, trip: Input<'saveTrip'>) {

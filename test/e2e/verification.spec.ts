@@ -1,16 +1,10 @@
 import { checkScreen, expect, test } from './support';
-import {
-  confirmSheet,
-  createAdmin,
-  createUniqueMember,
-  findCard,
-  pressButton,
-  selectTab,
-} from './support/moderation';
+import { pressButton, selectTab, submitSheet } from './support/locators';
+import { createAdmin, createUniqueMember, findCard } from './support/moderation';
 
 async function takePhoto(page, frameName) {
   await pressButton(page, frameName);
-  await confirmSheet(page, 'Take photo');
+  await submitSheet(page, 'Take photo');
 }
 
 /** Counts the staged photo files in the default store of idb-keyval. */
@@ -32,12 +26,12 @@ test('verification leads from the camera to the badge', async ({ server, openApp
   await pressButton(page, 'Take a photo of your ID');
   await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   await checkScreen(page, 'verification-camera-document');
-  await confirmSheet(page, 'Take photo');
+  await submitSheet(page, 'Take photo');
   await takePhoto(page, 'Take a selfie');
   await pressButton(page, 'Retake the selfie');
   await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   await checkScreen(page, 'verification-camera-selfie');
-  await confirmSheet(page, 'Take photo');
+  await submitSheet(page, 'Take photo');
   await expect.poll(() => countLocalPhotos(page)).toBe(2);
   await checkScreen(page, 'verification-ready');
 
@@ -52,7 +46,7 @@ test('verification leads from the camera to the badge', async ({ server, openApp
   const selfie = card.getByRole('button', { name: 'Selfie' }).locator('img');
   await expect(selfie).not.toHaveJSProperty('naturalWidth', 0);
   await pressButton(card, 'Verify');
-  await confirmSheet(adminPage, 'Verify ID');
+  await submitSheet(adminPage, 'Verify ID');
 
   await expect(page.getByRole('heading', { name: "You're verified" })).toBeVisible();
   await checkScreen(page, 'verification-verified');
@@ -89,7 +83,7 @@ test('a denied camera permission says how to go on', async ({ server, openAppAs 
   await pressButton(page, 'Take a selfie');
   await expect(page.getByText('Allow the camera in your settings')).toBeVisible();
   await checkScreen(page, 'verification-permission');
-  await confirmSheet(page, 'Open settings');
+  await submitSheet(page, 'Open settings');
   await expect(page.getByText("your browser's site settings").first()).toBeVisible();
 
   await page.context().grantPermissions(['camera']);

@@ -1,15 +1,10 @@
 import { createMember } from '../../dev/seed/factories';
 import { PAGE_SIZE } from '../../domain/limits';
 import { checkScreen, expect, test } from './support';
-import {
-  createComment,
-  createWall,
-  dropResponse,
-  getArticle,
-  getButton,
-  interceptOperation,
-  LONG_NAME,
-} from './support/wall';
+import { getButton, getSheet } from './support/locators';
+import { LONG_NAME } from './support/members';
+import { dropResponse, interceptOperation } from './support/network';
+import { createComment, createWall, getArticle } from './support/wall';
 
 test('a reply joins its thread and reaches other readers live', async ({ server, openAppAs }) => {
   const { author, reader, createPost } = await createWall(server);
@@ -65,7 +60,7 @@ test('a deleted comment with a reply leaves a placeholder', async ({ server, ope
 
   await getButton(getArticle(page, comment.text), 'Comment options').click();
   await getButton(page, 'Delete').click();
-  await getButton(page.getByRole('dialog', { name: 'Delete this comment?' }), 'Delete').click();
+  await getButton(getSheet(page, 'Delete this comment?'), 'Delete').click();
 
   await expect(page.getByText('This comment is not available.')).toBeVisible();
   await expect(getArticle(page, 'Thank you!')).toBeVisible();
@@ -82,7 +77,7 @@ test("another member's comment offers Report and Block", async ({ server, openAp
   await expect(getButton(page, 'Report')).toBeVisible();
   await checkScreen(page, 'comment-menu');
   await getButton(page, 'Block').click();
-  await getButton(page.getByRole('dialog', { name: /^Block/ }), 'Block').click();
+  await getButton(getSheet(page, /^Block/), 'Block').click();
 
   await expect(page.getByText(comment.text)).toBeHidden();
 });

@@ -3,20 +3,15 @@ import sharp from 'sharp';
 import { createMember } from '../../dev/seed/factories';
 import { TEXT_LIMITS } from '../../domain/limits';
 import { checkScreen, expect, test } from './support';
+import { getButton, getSheet, selectTab } from './support/locators';
+import { abortOperation, dropResponse, interceptOperation } from './support/network';
 import { signInByMail } from './support/signUpSteps';
-import {
-  createWall,
-  dropResponse,
-  getArticle,
-  getButton,
-  interceptOperation,
-  selectMyCities,
-} from './support/wall';
+import { createWall, getArticle, selectMyCities } from './support/wall';
 
 const getPostInput = (page) => page.getByRole('textbox', { name: 'Your post' });
 
 async function openComposer(page) {
-  await page.getByRole('tab', { name: 'Wall' }).click();
+  await selectTab(page, 'Wall');
   await getButton(page, 'Write a post').first().click();
 }
 
@@ -42,7 +37,7 @@ test('a post with photos is published after a failed upload is retried', async (
 
   await getPostInput(page).fill(text);
   await page.getByRole('button', { name: 'Add a city' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: city.name }).click();
+  await getSheet(page).getByRole('button', { name: city.name }).click();
   const firstUpload = page.waitForResponse((response) => response.request().method() === 'PUT');
   await addPhoto(page, 'teal');
   await firstUpload;
@@ -72,7 +67,7 @@ test("a member's new post is in the feed before the feed is fetched again", asyn
   const person = await openAppAs(member.id, '/wall');
   const { page } = person;
   await expect(page.getByRole('article').first()).toBeVisible();
-  await interceptOperation(person, 'listPosts', (route) => route.abort());
+  await abortOperation(person, 'listPosts');
 
   await openComposer(page);
   await getPostInput(page).fill(`Hello from ${member.id}`);
@@ -154,7 +149,7 @@ test('a draft with a photo survives an expired sign-in, for its author only', as
 
   await page.goto('/settings');
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await getButton(getSheet(page), 'Sign out').click();
   await signInByMail(page, author.user.email);
   await openComposer(page);
   await expect(getPostInput(page)).toHaveValue('Only for my eyes');
@@ -186,7 +181,7 @@ test('a post deleted from its own screen leaves the feed', async ({ server, open
 
   await getButton(page, 'Post options').click();
   await getButton(page, 'Delete').click();
-  const confirmation = page.getByRole('dialog', { name: 'Delete this post?' });
+  const confirmation = getSheet(page, 'Delete this post?');
   await expect(confirmation).toBeVisible();
   await checkScreen(page, 'post-delete');
   await getButton(confirmation, 'Delete').click();

@@ -1,14 +1,12 @@
 import { createMember } from '../../dev/seed/factories';
 import { PAGE_SIZE } from '../../domain/limits';
 import { checkScreen, expect, storePhoto, test } from './support';
-import {
-  createWall,
-  getArticle,
-  getButton,
-  interceptOperation,
-  LONG_NAME,
-  selectMyCities,
-} from './support/wall';
+import { getButton } from './support/locators';
+import { LONG_NAME } from './support/members';
+import { abortOperation, waitForOfflineCache } from './support/network';
+import { createWall, getArticle, selectMyCities } from './support/wall';
+
+const MY_CITIES_QUERY_KEY = /"listPosts",\{[^}]*"city":"mine"/;
 
 test('the feed filters by My cities, category and one city', async ({ server, openAppAs }) => {
   const { city, reader, createPost } = await createWall(server);
@@ -106,7 +104,7 @@ test('a cached feed is refreshed after a restart without a tap', async ({ server
   const cachedPost = await createPost({ text: 'From the last visit' });
   const { page } = await openAppAs(reader.id, '/wall');
   await selectMyCities(page);
-  await waitForPersistedFeed(page);
+  await waitForOfflineCache(page, reader, MY_CITIES_QUERY_KEY);
 
   await createPost({ text: 'Posted since then' });
   await page.reload();
@@ -125,7 +123,7 @@ test('an offline cold start shows the cached wall and explains disabled actions'
   const post = await createPost();
   const { page, goOffline } = await openAppAs(reader.id, '/wall');
   await selectMyCities(page);
-  await waitForPersistedFeed(page);
+  await waitForOfflineCache(page, reader, MY_CITIES_QUERY_KEY);
 
   await goOffline();
   await page.reload();
@@ -148,7 +146,7 @@ test('a feed that fails to load offers Retry', async ({ server, openAppAs }) => 
   const post = await createPost();
   const person = await openAppAs(reader.id, '/wall');
   const { page } = person;
-  const stopIntercepting = await interceptOperation(person, 'listPosts', (route) => route.abort());
+  const stopIntercepting = await abortOperation(person, 'listPosts');
 
   await selectMyCities(page);
   await expect(page.getByRole('heading', { name: "That didn't load" })).toBeVisible();
@@ -187,10 +185,3 @@ test('a profile shows the latest posts and leads to all of them', async ({ serve
   await expect(page.getByRole('article', { name: 'Post by Mateo' })).toHaveCount(4);
   await checkScreen(page, 'member-posts');
 });
-
-/** Waits until the feed of My cities is in the offline cache, whose writes are throttled. */
-function waitForPersistedFeed(page) {
-  return page.waitForFunction(() =>
-    Object.values(localStorage).some((value) => /"listPosts",\{[^}]*"city":"mine"/.test(value)),
-  );
-}

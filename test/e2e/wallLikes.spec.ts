@@ -1,14 +1,9 @@
 import { createMember } from '../../dev/seed/factories';
 import { checkScreen, expect, test } from './support';
-import {
-  createComment,
-  createWall,
-  getArticle,
-  getButton,
-  interceptOperation,
-  LONG_NAME,
-  selectMyCities,
-} from './support/wall';
+import { getButton, getSheet } from './support/locators';
+import { LONG_NAME } from './support/members';
+import { abortOperation, interceptOperation } from './support/network';
+import { createComment, createWall, getArticle, selectMyCities } from './support/wall';
 
 test('Like points', async ({ server, openAppAs }) => {
   const { author, reader, createPost } = await createWall(server);
@@ -36,7 +31,7 @@ test('a member without points learns how to earn them', async ({ server, openApp
 
   await getButton(page, 'How to earn').click();
 
-  await expect(page.getByRole('dialog').getByText('Up to 20 a day')).toBeVisible();
+  await expect(getSheet(page).getByText('Up to 20 a day')).toBeVisible();
   await checkScreen(page, 'points-earning');
 });
 
@@ -65,7 +60,7 @@ test('a failed like is rolled back with a Retry toast', async ({ server, openApp
   const { id: postId } = await createPost();
   const person = await openAppAs(reader.id, `/post/${postId}`);
   const { page } = person;
-  const stopIntercepting = await interceptOperation(person, 'setLiked', (route) => route.abort());
+  const stopIntercepting = await abortOperation(person, 'setLiked');
 
   await getButton(page, 'Like').click();
   await expect(page.getByText("That didn't go through.")).toBeVisible();

@@ -1,7 +1,8 @@
 import { createMember, patchUser } from '../../dev/seed/factories';
 import { checkScreen, expect, test } from './support';
+import { getButton, getTab } from './support/locators';
 import { signInByMail } from './support/signUpSteps';
-import { createWall, getArticle, getButton } from './support/wall';
+import { createWall, getArticle } from './support/wall';
 
 const getUnavailableHeading = (page) =>
   page.getByRole('heading', { name: 'This post is not available' });
@@ -23,7 +24,7 @@ test('a copied link opens the post from a cold start, with a way back', async ({
   const { page } = await openAppAs(reader.id, link);
   await expect(getArticle(page, post.text)).toBeVisible();
   await getButton(page, 'Back').click();
-  await expect(page.getByRole('tab', { name: 'Wall' })).toBeVisible();
+  await expect(getTab(page, 'Wall')).toBeVisible();
 });
 
 test('a link opened while signed out leads to the post after sign-in', async ({

@@ -3,7 +3,9 @@ import { Timestamp } from 'firebase-admin/firestore';
 
 import { insertMessages } from '../../../dev/seed/chatFactories';
 import { buildPairId } from '../../../domain/pairs';
-import { connectMembers, createNamedMembers, getButton } from './connections';
+import { connectMembers } from './connections';
+import { getButton } from './locators';
+import { createNamedMembers } from './members';
 
 export { readMessageBodies, readMessages } from '../../functions/chat/support';
 
@@ -41,10 +43,6 @@ export function getChatCard(page, displayName) {
   return page.getByRole('main').getByRole('button', { name: new RegExp(`^${displayName} `) });
 }
 
-export function getChatsTab(page) {
-  return page.getByRole('tab', { name: /^Chats/ });
-}
-
 export async function sendText(page, text) {
   await getMessageInput(page).fill(text);
   await getButton(page, 'Send').click();
@@ -58,11 +56,4 @@ export function expectStatus(page, text, status) {
 
 export function openMessageMenu(page, text) {
   return getBubble(page, text).getByText(text).click({ delay: LONG_PRESS_MS });
-}
-
-/** The query cache is written with a delay, and a restart before that would lose it. */
-export function waitForOfflineCache(page, member, text) {
-  const readCache = () =>
-    page.evaluate((key) => localStorage.getItem(key) ?? '', `member/${member.id}/queries`);
-  return expect.poll(readCache).toContain(text);
 }

@@ -2,18 +2,7 @@ import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
 import { readSignInCode } from './inbox';
-
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function getTextbox(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-export function expectHeading(page, name) {
-  return expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
-}
+import { chooseCity, expectHeading, getTextbox, pressButton } from './locators';
 
 /** Goes from Welcome to the code boxes and returns the mailed code. */
 export async function requestSignInCode(page, email, referral?) {
@@ -34,14 +23,6 @@ export async function fillBasics(page, displayName) {
   await getTextbox(page, 'Name').fill(displayName);
   await getTextbox(page, 'Day of birth').fill('1995-04-12');
   await page.getByRole('radio', { name: 'Woman' }).click();
-}
-
-/** Chooses the first match in the open city picker. */
-export async function chooseCity(page, cityName) {
-  const picker = page.getByRole('dialog');
-  await picker.getByLabel('Search for a city').fill(cityName);
-  await picker.getByRole('button', { name: cityName }).first().click();
-  await expect(picker).toBeHidden();
 }
 
 export function createImage({ width = 600, height = 600, background = 'teal' } = {}) {

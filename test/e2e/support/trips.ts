@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, type Page } from '@playwright/test';
+import { type Page } from '@playwright/test';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
@@ -10,6 +10,7 @@ import { searchCities } from '../../../domain/cities';
 import type { Input } from '../../../domain/contract';
 import { addDays, type Day, type DayRange } from '../../../domain/days';
 import { test as base } from './fixtures';
+import { chooseCity, getSheet, pressButton, submitSheet } from './locators';
 
 type MemberOptions = NonNullable<Parameters<typeof createMember>[1]>;
 type TripInput = Input<'saveTrip'>;
@@ -20,7 +21,6 @@ type CreateTraveler = (
 ) => Promise<Actor>;
 
 export const NEXT_YEAR = new Date().getUTCFullYear() + 1;
-export const LONG_NAME = 'Maria-Alexandrina Wolfeschlegelsteinhausen-Ramirez';
 
 /** Tests that count matches must each use cities that no other test uses. */
 export const test = base.extend<{ createTraveler: CreateTraveler }>({
@@ -79,30 +79,22 @@ export function getMatchCard(page: Page, displayName: string) {
   return page.getByRole('article', { name: displayName, exact: true });
 }
 
-/** Presses a button that closes the open sheet, and waits for the sheet to unmount. */
-export async function submitSheet(page: Page, buttonName: string | RegExp) {
-  await page.getByRole('dialog').getByRole('button', { name: buttonName }).first().click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
-
 /** Sets the city in Discover or in the trip editor. */
 export async function selectCity(page: Page, cityName: string) {
   await page.getByRole('button', { name: /^(City|Destination),/ }).click();
-  await page.getByRole('textbox', { name: 'Search for a city' }).fill(cityName);
-  await submitSheet(page, new RegExp(`^${cityName}`));
+  await chooseCity(page, cityName);
 }
 
 /** Presses `day` in the open calendar, which must not display a later month. */
 export async function selectDay(page: Page, day: Day) {
-  const sheet = page.getByRole('dialog');
-  const pressButton = (name: string) => sheet.getByRole('button', { name, exact: true }).click();
+  const sheet = getSheet(page);
   const date = parseISO(day);
   const title = await sheet.getByRole('heading', { level: 2 }).innerText();
   let monthCount = differenceInCalendarMonths(date, parse(title, 'MMMM yyyy', date));
 
-  for (; monthCount >= 12; monthCount -= 12) await pressButton('Next year');
-  for (; monthCount > 0; monthCount--) await pressButton('Next month');
-  await pressButton(String(date.getDate()));
+  for (; monthCount >= 12; monthCount -= 12) await pressButton(sheet, 'Next year');
+  for (; monthCount > 0; monthCount--) await pressButton(sheet, 'Next month');
+  await pressButton(sheet, String(date.getDate()));
 }
 
 export async function selectTripDates(page: Page, { startDate, endDate }: DayRange) {
@@ -117,12 +109,4 @@ export async function selectSearchDates(page: Page, { startDate, endDate }: DayR
   await selectDay(page, startDate);
   await selectDay(page, endDate);
   await submitSheet(page, 'Search');
-}
-
-/** Aborts every call of `operation` until the returned function is called. */
-export async function abortOperation(page: Page, operation: string) {
-  await page.route('**/member', (route) =>
-    route.request().postData()?.includes(`"${operation}"`) ? route.abort() : route.fallback(),
-  );
-  return () => page.unroute('**/member');
 }

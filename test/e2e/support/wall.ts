@@ -1,17 +1,14 @@
 import { randomInt } from 'node:crypto';
 
-import { test, type Locator, type Page, type Route } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
 import type { Actor } from '../../../dev/seed/actors';
 import { createMember } from '../../../dev/seed/factories';
 import { buildCommentInput, buildPostInput } from '../../../dev/seed/wallFactories';
 import { cityIds, getCity } from '../../../domain/cities/cityList';
-import type { Input, OperationName } from '../../../domain/contract';
+import type { Input } from '../../../domain/contract';
 import type { ServerContext } from '../../../functions/src/core/context';
 import { getPosts } from '../../../functions/src/wall/collections';
-import type { Person } from './person';
-
-export const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausenbergerdorff Jr';
 
 /** The feed is shared by all tests, so each filters it by a city that no other test posts about. */
 async function findUnusedCity(server: ServerContext) {
@@ -57,10 +54,6 @@ export async function createComment(
   return comment;
 }
 
-export function getButton(scope: Page | Locator, name: string) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
 /** Locates the post or the comment that contains `text`. */
 export function getArticle(page: Page, text: string) {
   return page.getByRole('article').filter({ hasText: text });
@@ -68,26 +61,4 @@ export function getArticle(page: Page, text: string) {
 
 export function selectMyCities(page: Page) {
   return page.getByRole('checkbox', { name: 'My cities' }).click();
-}
-
-/** Routes the page's calls of one operation to `handleCall`. Returns a function that stops. */
-export async function interceptOperation(
-  person: Person,
-  operation: OperationName,
-  handleCall: (route: Route) => Promise<void>,
-) {
-  let isActive = true;
-  person.allowError(/net::ERR_FAILED/);
-  await person.page.route('**/member', (route) =>
-    isActive && route.request().postDataJSON()?.data.operation === operation
-      ? handleCall(route)
-      : route.fallback(),
-  );
-  return () => void (isActive = false);
-}
-
-/** The server handles the request, and the app sees a network error. */
-export async function dropResponse(route: Route) {
-  await route.fetch();
-  await route.abort();
 }
