@@ -79,8 +79,9 @@ service cloud.firestore {
       allow read: if isAdmin() || isOwner(resource.data.userId);
     }
 
+    // A report names its reporter, so it is hidden from the admin whom it is about.
     match /reports/{reportId} {
-      allow read: if isAdmin();
+      allow read: if isAdmin() && resource.data.reportedId != request.auth.uid;
     }
 
     match /idChecks/{idCheckId} {

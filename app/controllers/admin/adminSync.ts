@@ -4,6 +4,8 @@ import {
   onSnapshot,
   orderBy,
   query,
+  where,
+  type QueryConstraint,
   type QuerySnapshot,
   type Timestamp,
 } from 'firebase/firestore';
@@ -13,6 +15,7 @@ import { getServices } from '../../services/appServices';
 import { keepListening } from '../../services/firebase/keepListening';
 import { invalidateOperations } from '../../services/query/operationCache';
 import { queryClient } from '../../services/query/queryClient';
+import { requireUserId } from '../../stores/sessionStore';
 
 export const ADMIN_QUERIES: AdminOperationName[] = [
   'getQueueCounts',
@@ -28,6 +31,8 @@ export const ADMIN_QUERIES: AdminOperationName[] = [
 interface ChangeSignal {
   path: string;
   timeField: string;
+  /** Returns the filters without which the rules deny the query. */
+  createFilters?: () => QueryConstraint[];
   invalidates: AdminOperationName[];
 }
 
@@ -39,7 +44,12 @@ const CHANGE_SIGNALS: ChangeSignal[] = [
     invalidates: ['getQueueCounts', 'listPendingProfiles'],
   },
   { path: 'idChecks', timeField: 'createdAt', invalidates: ['getQueueCounts', 'listIdChecks'] },
-  { path: 'reports', timeField: 'createdAt', invalidates: ['getQueueCounts', 'listReports'] },
+  {
+    path: 'reports',
+    timeField: 'createdAt',
+    createFilters: () => [where('reportedId', '!=', requireUserId())],
+    invalidates: ['getQueueCounts', 'listReports'],
+  },
   { path: 'feedback', timeField: 'createdAt', invalidates: ['getQueueCounts', 'listOpenFeedback'] },
   { path: 'users', timeField: 'deletedAt', invalidates: ADMIN_QUERIES },
   { path: 'adminActions', timeField: 'createdAt', invalidates: ADMIN_QUERIES },
@@ -57,9 +67,19 @@ export function startAdminSync(): () => void {
   };
 }
 
-function listenForChanges({ path, timeField, invalidates }: ChangeSignal): () => void {
+function listenForChanges({
+  path,
+  timeField,
+  createFilters,
+  invalidates,
+}: ChangeSignal): () => void {
   const { firestore } = getServices().firebase;
-  const newestDocument = query(collection(firestore, path), orderBy(timeField, 'desc'), limit(1));
+  const newestDocument = query(
+    collection(firestore, path),
+    ...(createFilters?.() ?? []),
+    orderBy(timeField, 'desc'),
+    limit(1),
+  );
   const recentSince = Date.now() - RECENT_CHANGE_MS;
   let isInitialSnapshot = true;
 

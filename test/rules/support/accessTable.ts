@@ -50,7 +50,12 @@ export function buildAccessTable(ownerId) {
     { path: 'pointEntries/entry', ...ownedDocument, allowed: allowReads('owner') },
     { path: `activitySignals/${ownerId}`, ...ownedDocument, allowed: { get: ['owner'] } },
     { path: 'feedback/entry', ...ownedDocument, allowed: allowReads('owner', 'admin') },
-    { path: 'reports/report', ...ownedDocument, allowed: allowReads('admin') },
+    {
+      path: 'reports/report',
+      data: { reportedId: ownerId },
+      listFilters: [where('reportedId', '==', ownerId)],
+      allowed: allowReads('admin'),
+    },
     { path: 'idChecks/check', ...ownedDocument, allowed: allowReads('admin') },
     { path: 'adminActions/action', ...ownedDocument, allowed: allowReads('admin') },
     { path: `connections/${pairId}`, ...pairDocument, allowed: allowReads('owner') },
