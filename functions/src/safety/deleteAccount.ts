@@ -1,6 +1,7 @@
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import { error as logError } from 'firebase-functions/logger';
 
+import { recordMailboxSuspension } from '../accounts/mailboxes';
 import { syncPairsOfMember } from '../connections/syncPairsOfMember';
 import type { AccountContext, ServerContext } from '../core/context';
 import { processAll } from '../core/tasks';
@@ -15,6 +16,9 @@ export async function deleteAccount(context: AccountContext): Promise<void> {
   await db.runTransaction(async (transaction) => {
     const user = await requireUser(context, transaction, caller.id);
     await updateUser(context, transaction, user, { status: 'deleted', deletedAt: now });
+    // Restoring another account of the same mailbox may have cleared the mailbox's flag.
+    if (user.status === 'suspended')
+      recordMailboxSuspension(context, transaction, user.email, true);
   });
 
   // A deleted caller cannot retry, so a failure is left to the daily job, which repeats this step.

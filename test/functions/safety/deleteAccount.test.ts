@@ -1,10 +1,11 @@
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 
+import { findOrCreateAccount } from '../../../functions/src/accounts/findOrCreateAccount';
 import { readDevicesOfMember } from '../../../functions/src/push/devices';
 import { readConversation } from '../connections/support';
 import { createActiveMember } from '../support/activeMember';
 import { expectRefusal } from '../support/expectRefusal';
-import { createModerationFixture, readUser } from '../support/moderation';
+import { createModerationFixture, decideOnMember, readUser } from '../support/moderation';
 
 describe('at once, a deletion', () => {
   let server, admin, member, friend;
@@ -43,4 +44,16 @@ test('a deletion stands even if revoking the sign-ins fails', async () => {
     status: 'deleted',
     deletedAt: server.now,
   });
+});
+
+test('a suspension survives deletion after an alias of the mailbox was restored', async () => {
+  const { server, admin, member } = await createModerationFixture();
+  const { email } = member.user;
+  await decideOnMember(admin, 'suspendMember', member);
+  const aliasAccount = await findOrCreateAccount(server, email.replace('@', '+alias@'));
+  await decideOnMember(admin, 'restoreMember', aliasAccount);
+
+  await member.call('deleteAccount', {});
+
+  expect((await findOrCreateAccount(server, email)).status).toBe('suspended');
 });
