@@ -1,3 +1,4 @@
+/** Append only: the match index stores array indexes. */
 export const GENDERS = ['female', 'male', 'nonbinary', 'undisclosed'] as const;
 export type Gender = (typeof GENDERS)[number];
 

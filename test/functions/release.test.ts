@@ -11,10 +11,15 @@ import {
   createPost,
   decideOnMember,
   listItems,
-  readUser,
   submitIdCheck,
 } from './support/moderation';
-import { advanceTime, buildProfileInput, createMember, storeMedia } from './support/testServer';
+import {
+  advanceTime,
+  buildProfileInput,
+  createMember,
+  readUser,
+  storeMedia,
+} from './support/testServer';
 import { saveTrip, searchMemberIds } from './support/trips';
 
 let server, admin, member;

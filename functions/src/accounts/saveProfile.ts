@@ -3,10 +3,11 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ParsedInput } from '../../../domain/contract';
 import { OperationError } from '../../../domain/errors';
 import type { Profile, UserDocument } from '../../../domain/model/user';
-import { hasLockedFields, shouldClearBadge, validateBirthDate } from '../../../domain/profileRules';
+import { hasLockedFields, shouldClearBadge } from '../../../domain/profileRules';
 import type { AccountContext } from '../core/context';
 import { getCallerToday } from '../core/time';
 import { requireUser, updateUser, type UserChanges } from '../members/updateUser';
+import { assertValidBirthDate } from './assertValidBirthDate';
 import { applyPhotoChanges, preparePhotoChanges } from './profilePhotos';
 import { awardReferralBonus, readValidReferral } from './referrals';
 import { toProfile } from './toProfile';
@@ -25,7 +26,7 @@ export async function saveProfile(
     if (user.status !== 'rejected' && isDeepStrictEqual(user.profile, profile)) return;
 
     if (hasLockedFields(user)) assertLockedFieldsUnchanged(user, profile);
-    else assertValidBirthDate(context, profile);
+    else assertValidBirthDate(profile.birthDate, getCallerToday(context));
 
     const photoChanges = await preparePhotoChanges(context, transaction, user, profile.photoKeys);
     const referral = await readValidReferral(context, transaction, user);
@@ -43,11 +44,6 @@ export async function saveProfile(
 function assertLockedFieldsUnchanged(user: UserDocument, profile: Profile): void {
   const field = LOCKED_FIELDS.find((name) => user.profile?.[name] !== profile[name]);
   if (field) throw new OperationError('fieldLocked', { field });
-}
-
-function assertValidBirthDate(context: AccountContext, { birthDate }: Profile): void {
-  const issue = validateBirthDate(birthDate, getCallerToday(context));
-  if (issue) throw new OperationError(issue.reason, { ...issue, field: 'birthDate' });
 }
 
 /** An edit keeps an approval, and keeps a pending profile's position in the queue. */

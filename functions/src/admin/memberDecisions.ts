@@ -4,7 +4,7 @@ import type { ParsedInput } from '../../../domain/contract';
 import type { AdminActionName } from '../../../domain/contract/admin';
 import { OperationError } from '../../../domain/errors';
 import type { UserDocument } from '../../../domain/model/user';
-import { validateBirthDate } from '../../../domain/profileRules';
+import { assertValidBirthDate } from '../accounts/assertValidBirthDate';
 import type { MemberContext } from '../core/context';
 import { getDayInTimeZone } from '../core/time';
 import { requireUser, updateUser } from '../members/updateUser';
@@ -86,8 +86,7 @@ export async function planCorrection(
   const { birthDate, gender } = input;
   const user = await requireUser(context, transaction, input.memberId);
   if (!user.profile) throw new OperationError('notAvailable');
-  const issue = validateBirthDate(birthDate, getDayInTimeZone(context.now, user.timeZone));
-  if (issue) throw new OperationError(issue.reason, { ...issue, field: 'birthDate' });
+  assertValidBirthDate(birthDate, getDayInTimeZone(context.now, user.timeZone));
 
   const profile = { ...user.profile, birthDate, gender };
   return {

@@ -5,7 +5,7 @@ import type { ServerContext } from '../core/context';
 import { readQuery } from '../core/firestore';
 import { getUsers } from '../members/collections';
 import { updateUser, type UserChanges } from '../members/updateUser';
-import { ignoreMissingAuthRecord } from '../safety/deleteAccount';
+import { ignoreMissingAuthRecord } from '../signIn/authRecords';
 import { getAdminActions } from './collections';
 
 /**

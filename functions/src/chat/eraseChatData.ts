@@ -1,9 +1,9 @@
-import { EMPTY_MESSAGE_CONTENT, getMessageKind } from '../../../domain/chat';
+import { EMPTY_MESSAGE_CONTENT } from '../../../domain/chat';
 import type { ConversationDocument } from '../../../domain/model/chat';
 import { getPartnerId } from '../../../domain/pairs';
 import type { ServerContext } from '../core/context';
 import { readDocument, readQuery } from '../core/firestore';
-import { iterateDocuments } from '../core/tasks';
+import { updateDocuments } from '../core/queryBatches';
 import { getUsers } from '../members/collections';
 import {
   getConversations,
@@ -33,10 +33,7 @@ async function eraseMemberContent(
   userId: string,
 ): Promise<void> {
   const ownMessages = getMessages(db, id).where('senderId', '==', userId);
-  for await (const message of iterateDocuments(ownMessages)) {
-    if (getMessageKind(message.data()) !== 'erased')
-      await message.ref.update({ ...EMPTY_MESSAGE_CONTENT });
-  }
+  await updateDocuments(ownMessages, EMPTY_MESSAGE_CONTENT);
   await getReceipts(db, id).doc(userId).delete();
 
   // After the messages, or a late trigger could write a preview from one that still has its text.

@@ -18,10 +18,5 @@ async function exportMessages({ db }: ServerContext, conversationId: string, sen
   );
   return messages
     .filter((message) => getMessageKind(message) !== 'erased')
-    .map(({ body, imageKey, postId, sentAt }) => ({
-      body,
-      imageKey,
-      postId,
-      sentAt: sentAt.toDate().toISOString(),
-    }));
+    .map(({ body, imageKey, postId, sentAt }) => ({ body, imageKey, postId, sentAt }));
 }

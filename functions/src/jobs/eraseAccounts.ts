@@ -6,15 +6,16 @@ import { eraseConnectionData } from '../connections/eraseConnectionData';
 import type { ServerContext } from '../core/context';
 import { getDailyUsage } from '../core/dailyQuota';
 import { getMediaRemovals } from '../core/media';
+import { processAll } from '../core/processAll';
+import { deleteDocuments, iterateDocuments, updateDocuments } from '../core/queryBatches';
 import { getUsers } from '../members/collections';
 import { getNotificationSettings } from '../push/collections';
 import { getReports } from '../safety/collections';
-import { disconnectAccount, ignoreMissingAuthRecord } from '../safety/deleteAccount';
+import { disconnectAccount } from '../safety/deleteAccount';
+import { ignoreMissingAuthRecord } from '../signIn/authRecords';
 import { eraseTripData } from '../trips/eraseTripData';
-import { deleteMatches, drainQuery } from '../core/drainQuery';
 import { eraseWallData } from '../wall/eraseWallData';
 import { getMediaErasures } from './removeMedia';
-import { iterateDocuments, processAll } from '../core/tasks';
 
 export function eraseDeletedAccounts(server: ServerContext): Promise<void> {
   const deletedUsers = getUsers(server.db).where('status', '==', 'deleted');
@@ -31,7 +32,7 @@ async function eraseAccount(server: ServerContext, user: UserDocument): Promise<
   await eraseChatData(server, user.id);
   await eraseModerationData(server, user.id);
   await queueMediaErasure(server, user.id);
-  await deleteMatches(getDailyUsage(db).where('userId', '==', user.id));
+  await deleteDocuments(getDailyUsage(db).where('userId', '==', user.id));
   await getNotificationSettings(db, user.id).delete();
   await eraseAccountRecords(server, user);
   await auth.deleteUser(user.id).catch(ignoreMissingAuthRecord);
@@ -40,15 +41,14 @@ async function eraseAccount(server: ServerContext, user: UserDocument): Promise<
 
 /** The user's reports on others stay, without their name and note, as evidence against those. */
 async function eraseModerationData({ db }: ServerContext, userId: string): Promise<void> {
-  await deleteMatches(getReports(db).where('reportedId', '==', userId));
-  await drainQuery(getReports(db).where('reporterId', '==', userId), ({ ref }) =>
-    ref.update({ reporterId: null, note: '' }),
-  );
+  await deleteDocuments(getReports(db).where('reportedId', '==', userId));
+  const ownReports = getReports(db).where('reporterId', '==', userId);
+  await updateDocuments(ownReports, { reporterId: null, note: '' });
   await getSuspensions(db).doc(userId).delete();
 }
 
 /** Replaces the removals of single keys with one of everything that the user uploaded. */
 async function queueMediaErasure({ db, now }: ServerContext, userId: string): Promise<void> {
   await getMediaErasures(db).doc(userId).set({ createdAt: now });
-  await deleteMatches(getMediaRemovals(db).where('ownerId', '==', userId));
+  await deleteDocuments(getMediaRemovals(db).where('ownerId', '==', userId));
 }

@@ -1,11 +1,12 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { ReportEvidence } from '../../../domain/contract/admin';
-import { buildMediaKey } from '../../../domain/media';
+import { buildMediaPrefix } from '../../../domain/media';
 import type { ServerContext } from '../core/context';
 import { readQuery } from '../core/firestore';
 import { getIdChecks, getReports, type IdCheckDocument } from '../safety/collections';
-import { iterateDocuments, processAll } from '../core/tasks';
+import { processAll } from '../core/processAll';
+import { iterateDocuments, updateDocuments } from '../core/queryBatches';
 
 const EMPTY_EVIDENCE: ReportEvidence = {
   displayName: '',
@@ -23,7 +24,7 @@ export async function purgeIdImages({ db, media, now }: ServerContext): Promise<
       await Promise.all([media.remove(check.docKey), media.remove(check.selfieKey)]);
     } else {
       // The prefix also covers images that were uploaded for a submission that never arrived.
-      await media.removeByPrefix(buildMediaKey('id', check.userId, ''));
+      await media.removeByPrefix(buildMediaPrefix('id', check.userId));
     }
     await snapshot.ref.update({ purgeAt: null });
   });
@@ -39,7 +40,5 @@ async function hasOtherRetainedCheck(db: Firestore, check: IdCheckDocument): Pro
 /** A closed report keeps its reason and outcome, which later reports on that member list. */
 export function purgeReportEvidence({ db, now }: ServerContext): Promise<void> {
   const dueReports = getReports(db).where('purgeAt', '<=', now);
-  return processAll(iterateDocuments(dueReports), ({ ref }) =>
-    ref.update({ evidence: EMPTY_EVIDENCE, purgeAt: null }),
-  );
+  return updateDocuments(dueReports, { evidence: EMPTY_EVIDENCE, purgeAt: null });
 }

@@ -7,7 +7,8 @@ import { getMediaRemovals } from '../core/media';
 import { getUsers } from '../members/collections';
 import { queryOpenReports } from '../safety/collections';
 import { getPosts } from '../wall/collections';
-import { iterateDocuments, processAll } from '../core/tasks';
+import { processAll } from '../core/processAll';
+import { iterateDocuments } from '../core/queryBatches';
 
 /**
  * `mediaErasures/{uid}`: an erased account whose uploads may remain. The queue lets an erasure

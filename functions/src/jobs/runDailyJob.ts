@@ -8,7 +8,8 @@ import { purgeRemovedContent } from '../wall/purgeRemovedContent';
 import { eraseDeletedAccounts } from './eraseAccounts';
 import { purgeIdImages, purgeReportEvidence } from './purgeEvidence';
 import { removeErasedAccountMedia, removeQueuedMedia } from './removeMedia';
-import { iterateDocuments, processAll } from '../core/tasks';
+import { processAll } from '../core/processAll';
+import { iterateDocuments } from '../core/queryBatches';
 
 /** In order. The media steps follow the erasure and the purge, which fill their queues. */
 const DAILY_STEPS: Record<string, (server: ServerContext) => Promise<unknown>> = {

@@ -1,6 +1,5 @@
-import type { Firestore } from 'firebase-admin/firestore';
-
 import { readDocument, readDocumentsById } from '../core/firestore';
+import { iterateBatches } from '../core/queryBatches';
 import { getUsers } from '../members/collections';
 import { buildEntries, getFirstIndexedDay } from './buildEntries';
 import { getIndexPlacements, type IndexContext } from './collections';
@@ -19,24 +18,15 @@ export async function rebuildMatchIndex(
   server: IndexContext,
 ): Promise<FilterResult & { userCount: number }> {
   let userCount = 0;
-  for await (const userIds of listUserIdBatches(server.db)) {
-    await Promise.all(userIds.map((userId) => reindexUser(server, userId)));
-    userCount += userIds.length;
+  for await (const users of iterateBatches(getUsers(server.db).select(), USER_BATCH_SIZE)) {
+    await Promise.all(users.map(({ id }) => reindexUser(server, id)));
+    userCount += users.length;
   }
 
   const { skippedPageIds } = await filterPages(server.db, (entries, pageId) =>
     selectPlacedEntries(server, entries, pageId),
   );
   return { userCount, skippedPageIds };
-}
-
-async function* listUserIdBatches(db: Firestore): AsyncGenerator<string[]> {
-  const query = getUsers(db).select().limit(USER_BATCH_SIZE);
-  let batch = await query.get();
-  while (!batch.empty) {
-    yield batch.docs.map((user) => user.id);
-    batch = await query.startAfter(batch.docs.at(-1)).get();
-  }
 }
 
 function reindexUser(server: IndexContext, userId: string): Promise<void> {

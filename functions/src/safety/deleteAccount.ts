@@ -1,13 +1,13 @@
-import { FirebaseAuthError } from 'firebase-admin/auth';
 import { error as logError } from 'firebase-functions/logger';
 
 import { recordMailboxSuspension } from '../accounts/mailboxes';
 import { syncPairsOfMember } from '../connections/syncPairsOfMember';
 import type { AccountContext, ServerContext } from '../core/context';
-import { processAll } from '../core/tasks';
+import { processAll } from '../core/processAll';
+import { deleteDocuments } from '../core/queryBatches';
 import { requireUser, updateUser } from '../members/updateUser';
 import { deleteDevicesOfMember } from '../push/devices';
-import { deleteMatches } from '../core/drainQuery';
+import { ignoreMissingAuthRecord } from '../signIn/authRecords';
 import { getFeedback, getIdChecks } from './collections';
 
 /** Hides the account at once. The daily job erases its data. */
@@ -34,13 +34,8 @@ export function disconnectAccount(server: ServerContext, userId: string): Promis
     () => auth.revokeRefreshTokens(userId).catch(ignoreMissingAuthRecord),
     () => deleteDevicesOfMember(server, userId),
     () => syncPairsOfMember(server, userId),
-    () => deleteMatches(getIdChecks(db).where('userId', '==', userId)),
-    () => deleteMatches(getFeedback(db).where('userId', '==', userId)),
+    () => deleteDocuments(getIdChecks(db).where('userId', '==', userId)),
+    () => deleteDocuments(getFeedback(db).where('userId', '==', userId)),
   ];
   return processAll(steps, (runStep) => runStep());
-}
-
-/** A client can delete its own Auth record, and so can an interrupted erasure. */
-export function ignoreMissingAuthRecord(error: unknown): void {
-  if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) throw error;
 }

@@ -9,7 +9,7 @@ import { bindReferrer, resolveReferrerId } from '../accounts/referrals';
 import type { ServerContext } from '../core/context';
 import { addFailure, assertAttemptAllowed, isCodeExpired } from './signInLimits';
 import { hashCode, readSignInRecord, writeSignInRecord, type IssuedCode } from './signInRecords';
-import { syncAuthRecord } from './syncAuthRecord';
+import { syncAuthRecord } from './authRecords';
 
 type RedemptionResult = { isAccepted: false } | { isAccepted: true; referrerId: string | null };
 

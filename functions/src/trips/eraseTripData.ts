@@ -1,4 +1,5 @@
 import type { ServerContext } from '../core/context';
+import { deleteDocuments } from '../core/queryBatches';
 import { readIndexState } from '../matching/readIndexState';
 import { writeEntries } from '../matching/writeEntries';
 import { getTrips } from './collections';
@@ -10,6 +11,5 @@ export async function eraseTripData(server: ServerContext, userId: string): Prom
     const update = { memberId: userId, savedPlacements, entries: new Map<string, string>() };
     await writeEntries(server, transaction, update);
   });
-  const { docs } = await getTrips(server.db).where('userId', '==', userId).select().get();
-  await Promise.all(docs.map((trip) => trip.ref.delete()));
+  await deleteDocuments(getTrips(server.db).where('userId', '==', userId));
 }

@@ -14,7 +14,7 @@ import {
 } from './collections';
 import { removeComment } from './comments/removeComment';
 import type { CommentDocument, LikeDocument } from './documents';
-import { deleteMatches, drainQuery } from '../core/drainQuery';
+import { deleteDocuments, iterateDocuments } from '../core/queryBatches';
 import { removePost } from './posts/removePost';
 import { purgeRemovedContentByAuthor } from './purgeRemovedContent';
 
@@ -24,17 +24,19 @@ export async function eraseWallData(server: ServerContext, userId: string): Prom
   const posts = getPosts(db).where('authorId', '==', userId);
   const comments = getAllComments(db).where('authorId', '==', userId);
   const likes = getAllLikes(db).where('userId', '==', userId);
-  await drainQuery(posts, (snapshot) => erasePost(server, snapshot.id));
-  await drainQuery(comments, (snapshot) => eraseComment(server, snapshot.data()));
-  await drainQuery(likes, (snapshot) => eraseLike(server, snapshot.data()));
+  for await (const post of iterateDocuments(posts)) await erasePost(server, post.id);
+  for await (const comment of iterateDocuments(comments)) {
+    await eraseComment(server, comment.data());
+  }
+  for await (const like of iterateDocuments(likes)) await eraseLike(server, like.data());
   await purgeRemovedContentByAuthor(server, userId);
 
-  await deleteMatches(getLikeHistory(db, userId));
-  await deleteMatches(getSavedPosts(db, userId));
-  await deleteMatches(getActivity(db).where('recipientId', '==', userId));
+  await deleteDocuments(getLikeHistory(db, userId));
+  await deleteDocuments(getSavedPosts(db, userId));
+  await deleteDocuments(getActivity(db).where('recipientId', '==', userId));
   await getActivitySignals(db).doc(userId).delete();
   // Last, because removing posts and comments adds reversals to this ledger.
-  await deleteMatches(getPointEntries(db).where('userId', '==', userId));
+  await deleteDocuments(getPointEntries(db).where('userId', '==', userId));
 }
 
 function erasePost(server: ServerContext, postId: string): Promise<void> {

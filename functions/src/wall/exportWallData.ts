@@ -1,4 +1,3 @@
-import type { Timestamp } from '../../../domain/model/timestamp';
 import type { PostDocument } from '../../../domain/model/wall';
 import type { ServerContext } from '../core/context';
 import { readQuery, type Collection } from '../core/firestore';
@@ -13,7 +12,7 @@ import {
 } from './collections';
 import type { CommentDocument, RemovedDocument } from './documents';
 
-/** Returns JSON values that hold nothing written by, or identifying, another member. */
+/** Returns nothing written by, or identifying, another member. */
 export async function exportWallData({ db }: ServerContext, userId: string) {
   const [posts, removedPosts, comments, removedComments, likes, savedPosts, pointEntries] =
     await Promise.all([
@@ -31,13 +30,9 @@ export async function exportWallData({ db }: ServerContext, userId: string) {
     deletedPosts: removedPosts.map(toExportedPost),
     comments: comments.map(toExportedComment),
     deletedComments: removedComments.map(toExportedComment),
-    likes: likes.map(({ postId, createdAt }) => ({ postId, createdAt: toIsoTime(createdAt) })),
+    likes: likes.map(({ postId, createdAt }) => ({ postId, createdAt })),
     savedPostIds: savedPosts.docs.map((snapshot) => snapshot.id),
-    points: pointEntries.map(({ reason, amount, createdAt }) => ({
-      reason,
-      amount,
-      createdAt: toIsoTime(createdAt),
-    })),
+    points: pointEntries.map(({ reason, amount, createdAt }) => ({ reason, amount, createdAt })),
   };
 }
 
@@ -50,13 +45,9 @@ async function readRetainedContent<Content>(
 }
 
 function toExportedPost({ id, category, text, imageKeys, city, createdAt }: PostDocument) {
-  return { id, category, text, imageKeys, city, createdAt: toIsoTime(createdAt) };
+  return { id, category, text, imageKeys, city, createdAt };
 }
 
 function toExportedComment({ id, postId, text, createdAt }: CommentDocument) {
-  return { id, postId, text, createdAt: toIsoTime(createdAt) };
-}
-
-function toIsoTime(time: Timestamp): string {
-  return time.toDate().toISOString();
+  return { id, postId, text, createdAt };
 }

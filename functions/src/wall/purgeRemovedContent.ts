@@ -13,7 +13,7 @@ import {
   getRemovedComments,
   getRemovedPosts,
 } from './collections';
-import { deleteMatches, drainQuery } from '../core/drainQuery';
+import { deleteDocuments, iterateDocuments } from '../core/queryBatches';
 
 const TOMBSTONE = { removed: true } as const;
 
@@ -32,17 +32,21 @@ export function purgeRemovedContentByAuthor(
 
 async function purgeMatches(server: ServerContext, filter: Filter): Promise<void> {
   const { db } = server;
-  await drainQuery(getRemovedComments(db).where(filter), ({ ref }) => ref.set(TOMBSTONE));
-  await drainQuery(getRemovedPosts(db).where(filter), ({ id }) => purgePost(server, id));
+  for await (const comment of iterateDocuments(getRemovedComments(db).where(filter))) {
+    await comment.ref.set(TOMBSTONE);
+  }
+  for await (const post of iterateDocuments(getRemovedPosts(db).where(filter))) {
+    await purgePost(server, post.id);
+  }
 }
 
 /** The tombstone is written last, so the next run repeats an interrupted purge. */
 async function purgePost(server: ServerContext, postId: string): Promise<void> {
   const { db } = server;
-  await deleteMatches(getComments(db, postId));
-  await deleteMatches(getLikes(db, postId));
-  await deleteMatches(getAllLikeHistory(db).where('postId', '==', postId));
-  await deleteMatches(getActivity(db).where('postId', '==', postId));
+  await deleteDocuments(getComments(db, postId));
+  await deleteDocuments(getLikes(db, postId));
+  await deleteDocuments(getAllLikeHistory(db).where('postId', '==', postId));
+  await deleteDocuments(getActivity(db).where('postId', '==', postId));
 
   const reference = getRemovedPosts(db).doc(postId);
   await db.runTransaction(async (transaction) => {

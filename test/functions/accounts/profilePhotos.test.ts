@@ -3,9 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { createActor } from '../../../dev/seed/actors';
 import { readQuery } from '../../../functions/src/core/firestore';
 import { getMediaRemovals } from '../../../functions/src/core/media';
-import { readUser } from '../signIn/signInSteps';
 import { expectRefusal } from '../support/expectRefusal';
-import { createMember, createTestServer, storeMedia } from '../support/testServer';
+import { createMember, createTestServer, readUser, storeMedia } from '../support/testServer';
 import { submitProfile } from './profileSteps';
 
 const server = createTestServer();
@@ -75,7 +74,7 @@ describe('without a media store', () => {
 
     await submitProfile(server, newcomer, { photoKeys: [] });
 
-    expect((await readUser(server, newcomer.id)).profile.photoKeys).toEqual([]);
+    expect((await readUser(server, newcomer)).profile.photoKeys).toEqual([]);
   });
 
   test('a new photo is refused', async () => {

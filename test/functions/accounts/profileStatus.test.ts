@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { readUser } from '../signIn/signInSteps';
 import { expectRefusal } from '../support/expectRefusal';
-import { advanceTime, createMember, createTestServer } from '../support/testServer';
+import { advanceTime, createMember, createTestServer, readUser } from '../support/testServer';
 import { submitProfile } from './profileSteps';
 
 const server = createTestServer();
@@ -12,7 +11,7 @@ test('the first submission enters the approval queue', async () => {
 
   await submitProfile(server, newcomer, { displayName: '  Inês   Costa ' });
 
-  expect(await readUser(server, newcomer.id)).toMatchObject({
+  expect(await readUser(server, newcomer)).toMatchObject({
     status: 'pending',
     submittedAt: server.now,
     profile: { displayName: 'Inês Costa', homeCity: { name: 'Berlin' } },
@@ -22,11 +21,11 @@ test('the first submission enters the approval queue', async () => {
 test('a repeated submission changes nothing', async () => {
   const newcomer = await createMember(server, { profile: null });
   const input = await submitProfile(server, newcomer);
-  const expectedUser = await readUser(server, newcomer.id);
+  const expectedUser = await readUser(server, newcomer);
 
   await newcomer.call('saveProfile', input);
 
-  expect(await readUser(server, newcomer.id)).toEqual(expectedUser);
+  expect(await readUser(server, newcomer)).toEqual(expectedUser);
 });
 
 test('an edit keeps the position in the queue', async () => {
@@ -35,7 +34,7 @@ test('an edit keeps the position in the queue', async () => {
 
   await submitProfile(server, member, { birthDate: '1990-01-01' });
 
-  expect((await readUser(server, member.id)).submittedAt).toEqual(member.user.submittedAt);
+  expect((await readUser(server, member)).submittedAt).toEqual(member.user.submittedAt);
 });
 
 test('a rejected profile returns to the end of the queue', async () => {
@@ -44,7 +43,7 @@ test('a rejected profile returns to the end of the queue', async () => {
 
   await submitProfile(server, member);
 
-  expect(await readUser(server, member.id)).toMatchObject({
+  expect(await readUser(server, member)).toMatchObject({
     status: 'pending',
     submittedAt: server.now,
     rejectReason: null,
@@ -56,7 +55,7 @@ test('an edit keeps the approval and the badge', async () => {
 
   await submitProfile(server, member, { bio: 'A new bio.' });
 
-  expect(await readUser(server, member.id)).toMatchObject({
+  expect(await readUser(server, member)).toMatchObject({
     status: 'approved',
     verification: 'verified',
     profile: { bio: 'A new bio.' },
@@ -68,7 +67,7 @@ test('a new name clears the badge', async () => {
 
   await submitProfile(server, member, { displayName: 'Sam' });
 
-  expect((await readUser(server, member.id)).verification).toBe('none');
+  expect((await readUser(server, member)).verification).toBe('none');
 });
 
 test.each([

@@ -1,8 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { readUser } from '../signIn/signInSteps';
 import { expectRefusal } from '../support/expectRefusal';
-import { createMember, createTestServer, setTime } from '../support/testServer';
+import { createMember, createTestServer, readUser, setTime } from '../support/testServer';
 import { submitProfile } from './profileSteps';
 
 const server = createTestServer();
@@ -28,7 +27,7 @@ describe('a person born on 29 February 2008', () => {
   test('is accepted on 1 March 2026', async () => {
     await submitProfile(server, newcomer, { birthDate });
 
-    expect((await readUser(server, newcomer.id)).profile.birthDate).toBe(birthDate);
+    expect((await readUser(server, newcomer)).profile.birthDate).toBe(birthDate);
   });
 
   test('is refused while it is still 28 February in their time zone', async () => {
@@ -53,7 +52,7 @@ describe('a bio of joined emoji', () => {
   test('is stored whole at 500 UTF-16 code units', async () => {
     await submitProfile(server, newcomer, { bio: bioAtLimit });
 
-    expect((await readUser(server, newcomer.id)).profile.bio).toBe(bioAtLimit);
+    expect((await readUser(server, newcomer)).profile.bio).toBe(bioAtLimit);
   });
 
   test('is refused at 501', async () => {

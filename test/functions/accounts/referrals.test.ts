@@ -5,14 +5,13 @@ import { readQuery } from '../../../functions/src/core/firestore';
 import { getPointEntries } from '../../../functions/src/points/ledger';
 import {
   createEmail,
-  readUser,
   requestMailedCode,
   signIn,
   submitCode,
   toWrongCode,
 } from '../signIn/signInSteps';
 import { expectRefusal } from '../support/expectRefusal';
-import { createMember, createTestServer, patchUser } from '../support/testServer';
+import { createMember, createTestServer, patchUser, readUser } from '../support/testServer';
 import { submitProfile } from './profileSteps';
 
 const UNKNOWN_CODE = 'WAY-222222';
@@ -29,7 +28,7 @@ beforeEach(async () => {
 async function joinWithReferral(email = createEmail()) {
   const newcomer = await signIn(server, { email, referral });
   await submitProfile(server, newcomer);
-  return readUser(server, newcomer.id);
+  return readUser(server, newcomer);
 }
 
 function readReferrerLedger() {
@@ -62,7 +61,7 @@ test('a pasted invitation message binds its code', async () => {
 
   const newcomer = await signIn(server, { referral: message });
 
-  expect((await readUser(server, newcomer.id)).referredBy).toBe(referrer.id);
+  expect((await readUser(server, newcomer)).referredBy).toBe(referrer.id);
 });
 
 test('an unknown referral code leaves the mailed code usable', async () => {
@@ -105,7 +104,7 @@ test('a bound code has no effect if its owner is suspended before the submission
 
   await submitProfile(server, newcomer);
 
-  expect(await readUser(server, newcomer.id)).toMatchObject({
+  expect(await readUser(server, newcomer)).toMatchObject({
     status: 'pending',
     referredBy: null,
   });

@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 import { eraseAccountRecords } from '../../../functions/src/accounts/eraseAccountRecords';
 import { findAccountByEmail } from '../../../functions/src/accounts/findAccount';
 import { recordMailboxSuspension } from '../../../functions/src/accounts/mailboxes';
-import { readUser, signIn } from '../signIn/signInSteps';
-import { createTestServer, patchUser } from '../support/testServer';
+import { signIn } from '../signIn/signInSteps';
+import { createTestServer, patchUser, readUser } from '../support/testServer';
 
 async function createDeletedUser(server, { isSuspended }) {
   const { id } = await signIn(server);
@@ -21,7 +21,7 @@ test('the address of a deleted account gets a new pending account', async () => 
 
   const { id } = await signIn(server, { email });
 
-  expect(await readUser(server, id)).toMatchObject({ status: 'pending', profile: null });
+  expect(await readUser(server, { id })).toMatchObject({ status: 'pending', profile: null });
 });
 
 test('a suspension survives erasure and a +tag', async () => {
@@ -31,7 +31,7 @@ test('a suspension survives erasure and a +tag', async () => {
 
   const { id } = await signIn(server, { email: user.email.replace('@', '+new@') });
 
-  expect((await readUser(server, id)).status).toBe('suspended');
+  expect((await readUser(server, { id })).status).toBe('suspended');
 });
 
 test('erasure removes the pointers, the sign-in record and an unneeded mailbox record', async () => {

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { readUser } from '../signIn/signInSteps';
-import { createMember, createTestServer } from '../support/testServer';
+import { createMember, createTestServer, readUser } from '../support/testServer';
 
 const server = createTestServer();
 
@@ -10,7 +9,7 @@ test('stores a new time zone without changing the revision', async () => {
 
   await member.call('startSession', { timeZone: 'Asia/Tokyo' });
 
-  expect(await readUser(server, member.id)).toEqual({ ...member.user, timeZone: 'Asia/Tokyo' });
+  expect(await readUser(server, member)).toEqual({ ...member.user, timeZone: 'Asia/Tokyo' });
 });
 
 test.each(['UTC', 'Mars/Olympus', ''])('writes nothing for the time zone %j', async (timeZone) => {

@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 
 import { setAdminRole } from '../../../functions/src/admin/setAdminRole';
 import { expectRefusal } from '../support/expectRefusal';
-import { createModerationFixture, listItems, readAuditRows, readUser } from '../support/moderation';
+import { createModerationFixture, listItems, readAuditRows } from '../support/moderation';
+import { readUser } from '../support/testServer';
 
 function runRoleScript(...scriptArguments) {
   return execa('node', ['--import', 'tsx', 'scripts/adminRole.ts', ...scriptArguments], {

@@ -3,13 +3,14 @@ import { expect, test, vi } from 'vitest';
 import { PAGE_SIZE } from '../../../domain/limits';
 import { cloneMembers } from '../../../dev/seed/wallFactories';
 import { expectRefusal } from '../support/expectRefusal';
+import { createModerationFixture, decideOnMember, listItems } from '../support/moderation';
 import {
-  createModerationFixture,
-  decideOnMember,
-  listItems,
+  advanceTime,
+  buildProfileInput,
+  createMember,
   readUser,
-} from '../support/moderation';
-import { advanceTime, buildProfileInput, createMember, storeMedia } from '../support/testServer';
+  storeMedia,
+} from '../support/testServer';
 
 function saveBio(server, member, bio) {
   const photoKeys = [storeMedia(server, 'profile', member.id)];

@@ -11,11 +11,16 @@ import {
   decideOnMember,
   listItems,
   readAuditRows,
-  readUser,
   reportMember,
   submitIdCheck,
 } from '../support/moderation';
-import { advanceTime, createMember, createTestServer, patchUser } from '../support/testServer';
+import {
+  advanceTime,
+  createMember,
+  createTestServer,
+  patchUser,
+  readUser,
+} from '../support/testServer';
 
 async function arrangeStatus(server, subject, status) {
   await patchUser(server, subject.id, { status });

@@ -9,9 +9,8 @@ import {
   createNamedMember,
   decideOnMember,
   listItems,
-  readUser,
 } from '../support/moderation';
-import { advanceTime, createMember } from '../support/testServer';
+import { advanceTime, createMember, readUser } from '../support/testServer';
 import { saveTrip, searchMemberIds } from '../support/trips';
 
 describe('suspension', () => {

@@ -11,11 +11,16 @@ import {
   decideOnMember,
   listItems,
   readAuditRows,
-  readUser,
   reportMember,
   resolveReport,
 } from '../support/moderation';
-import { advanceTime, buildProfileInput, createMember, storeMedia } from '../support/testServer';
+import {
+  advanceTime,
+  buildProfileInput,
+  createMember,
+  readUser,
+  storeMedia,
+} from '../support/testServer';
 
 let server, admin, author, reporter;
 

@@ -5,8 +5,8 @@ import { runDailyJob } from '../../../functions/src/jobs/runDailyJob';
 import { readConversation } from '../connections/support';
 import { createActiveMember } from '../support/activeMember';
 import { findInDatabase } from '../support/findInDatabase';
-import { createModerationFixture, listItems, readUser } from '../support/moderation';
-import { createMember, storeMedia } from '../support/testServer';
+import { createModerationFixture, listItems } from '../support/moderation';
+import { createMember, readUser, storeMedia } from '../support/testServer';
 
 /** Runs the job with a database that fails from its `failureIndex`th transaction on. */
 async function runInterruptedJob(server, failureIndex) {

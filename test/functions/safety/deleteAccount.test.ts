@@ -5,7 +5,8 @@ import { readDevicesOfMember } from '../../../functions/src/push/devices';
 import { readConversation } from '../connections/support';
 import { createActiveMember } from '../support/activeMember';
 import { expectRefusal } from '../support/expectRefusal';
-import { createModerationFixture, decideOnMember, readUser } from '../support/moderation';
+import { createModerationFixture, decideOnMember } from '../support/moderation';
+import { readUser } from '../support/testServer';
 
 describe('at once, a deletion', () => {
   let server, admin, member, friend;

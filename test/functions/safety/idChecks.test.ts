@@ -6,10 +6,9 @@ import {
   createModerationFixture,
   decideOnMember,
   listItems,
-  readUser,
   submitIdCheck,
 } from '../support/moderation';
-import { advanceTime, buildProfileInput, storeMedia } from '../support/testServer';
+import { advanceTime, buildProfileInput, readUser, storeMedia } from '../support/testServer';
 
 async function createDecidedCheck(decision) {
   const { server, admin, member } = await createModerationFixture();

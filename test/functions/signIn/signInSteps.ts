@@ -34,8 +34,3 @@ export async function signIn(server, { email = createEmail(), referral = '' } = 
   const { token } = await submitCode(server, { email, code, referral });
   return createActor(server, decodeToken(token).uid);
 }
-
-export async function readUser(server, userId) {
-  const snapshot = await server.db.collection('users').doc(userId).get();
-  return snapshot.data();
-}

@@ -1,11 +1,10 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { expectRefusal } from '../support/expectRefusal';
-import { advanceTime, createTestServer } from '../support/testServer';
+import { advanceTime, createTestServer, readUser } from '../support/testServer';
 import {
   createEmail,
   decodeToken,
-  readUser,
   requestMailedCode,
   submitCode,
   toWrongCode,
@@ -34,7 +33,7 @@ async function resendCodeAfter(duration) {
 test('creates a pending account with a referral code', async () => {
   const { token } = await submitCode(server, { email, code });
 
-  expect(await readUser(server, decodeToken(token).uid)).toMatchObject({
+  expect(await readUser(server, { id: decodeToken(token).uid })).toMatchObject({
     email,
     role: 'member',
     status: 'pending',

@@ -5,8 +5,7 @@ import { buildPairId } from '../../../domain/pairs';
 import { getAdminActions } from '../../../functions/src/admin/collections';
 import { getMessages } from '../../../functions/src/chat/collections';
 import { handleMessageCreated } from '../../../functions/src/chat/handleMessageCreated';
-import { readDocument, readQuery } from '../../../functions/src/core/firestore';
-import { getUsers } from '../../../functions/src/members/collections';
+import { readQuery } from '../../../functions/src/core/firestore';
 import { createMember, createTestServer, storeMedia } from './testServer';
 
 export function createNamedMember(server, displayName, options = {}) {
@@ -21,10 +20,6 @@ export async function createModerationFixture(memberOptions = {}) {
     createNamedMember(server, 'Mia', memberOptions),
   ]);
   return { server, admin, member };
-}
-
-export function readUser(server, { id }) {
-  return readDocument(getUsers(server.db).doc(id));
 }
 
 export function readAuditRows(server) {

@@ -5,6 +5,8 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
 import { buildMediaKey } from '../../../domain/media';
+import { readDocument } from '../../../functions/src/core/firestore';
+import { getUsers } from '../../../functions/src/members/collections';
 
 export { CITY_IDS } from '../../../dev/seed/cityIds';
 export { buildProfileInput, createMember, patchUser } from '../../../dev/seed/factories';
@@ -55,6 +57,10 @@ export function createTestServer(overrides = {}) {
     },
     ...overrides,
   };
+}
+
+export function readUser(server, { id }) {
+  return readDocument(getUsers(server.db).doc(id));
 }
 
 export function setTime(server, isoTime) {

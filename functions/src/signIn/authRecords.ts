@@ -31,3 +31,8 @@ async function createAuthRecord(auth: Auth, uid: string): Promise<void> {
     if (!wasCreatedConcurrently) throw error;
   }
 }
+
+/** A client can delete its own Auth record, and so can an interrupted erasure. */
+export function ignoreMissingAuthRecord(error: unknown): void {
+  if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) throw error;
+}
