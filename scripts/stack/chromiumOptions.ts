@@ -13,6 +13,8 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       '--disable-sync',
       '--disable-quic',
       '--disable-gpu',
+      // Each new window would otherwise start renderers for its address bar, which costs a CPU second.
+      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,InitialWebUI,PreloadTopChromeWebUI,SpareRendererForSitePerProcess,MediaRouter,OptimizationHints,PaintHolding,Translate',
       '--use-fake-device-for-media-stream',
     ],
   };
