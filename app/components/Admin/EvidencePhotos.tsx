@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
 import { AppText } from '../Common/AppText';
-import { PhotoViewer } from '../Common/PhotoViewer';
 import { PressableScale } from '../Common/PressableScale';
 import { MediaImage } from '../Media/MediaImage';
+import { MediaViewer } from '../Media/MediaViewer';
 
 type EvidencePhotosProps = {
   mediaKeys: string[];
@@ -43,19 +43,12 @@ export function EvidencePhotos({ mediaKeys, captions }: EvidencePhotosProps) {
           )}
         </PressableScale>
       ))}
-      <PhotoViewer
+      <MediaViewer
         isOpen={openIndex >= 0}
         initialIndex={Math.max(openIndex, 0)}
-        count={mediaKeys.length}
+        mediaKeys={mediaKeys}
         onClose={() => setOpenKey(null)}
-        renderPhoto={(index) => (
-          <MediaImage
-            mediaKey={mediaKeys[index] ?? ''}
-            label={captions?.[index] ?? t('photos.photo', { position: index + 1 })}
-            contentFit="contain"
-            style={StyleSheet.absoluteFill}
-          />
-        )}
+        getLabel={(index) => captions?.[index] ?? t('photos.photo', { position: index + 1 })}
       />
     </View>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { EmptyState } from '../Common/EmptyState';
+import { OfflineState } from '../Common/OfflineState';
 import { MessageSkeleton } from './MessageSkeleton';
 
 type ConversationFallbackProps = { isLoading: boolean };
@@ -13,17 +14,7 @@ export function ConversationFallback({ isLoading }: ConversationFallbackProps) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
 
-  if (isLoading && isOnline) return <MessageSkeleton />;
-  if (isLoading) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="warning"
-        title={t('common.offline.title')}
-        message={t('common.offline.message')}
-      />
-    );
-  }
+  if (isLoading) return isOnline ? <MessageSkeleton /> : <OfflineState />;
   return (
     <EmptyState
       icon="chatbubbles-outline"

@@ -42,7 +42,7 @@ export function ConversationHeader({ member, overlap }: ConversationHeaderProps)
   if (!member) return <View style={styles.header}>{content}</View>;
   return (
     <PressableScale
-      accessibilityHint={t('chat.openProfile')}
+      accessibilityHint={t('common.openProfileHint')}
       onPress={() => navigation.navigate('Profile', { memberId: member.id })}
       style={styles.header}
     >

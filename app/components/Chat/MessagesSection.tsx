@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { MemberSummary } from '../../../domain/contract/views';
 import { useMessageMenu } from '../../hooks/chat/useMessageMenu';
 import { useTimeline } from '../../hooks/chat/useTimeline';
 import { useSheetSubject } from '../../hooks/common/useSheetSubject';
-import { PhotoViewer } from '../Common/PhotoViewer';
 import { QueryFallback } from '../Common/QueryFallback';
 import { ScrollBody } from '../Common/ScrollBody';
-import { MediaImage } from '../Media/MediaImage';
+import { MediaViewer } from '../Media/MediaViewer';
 import { FirstMessageSection } from './FirstMessageSection';
 import { MessageBubble } from './MessageBubble';
 import { MessageList } from './MessageList';
@@ -61,17 +59,10 @@ export function MessagesSection({ partnerId, partner, canSend }: MessagesSection
       )}
       {menu && <MessageMenuSheet {...menuProps} menu={menu} partner={partner} />}
       {openImageKey !== null && (
-        <PhotoViewer
+        <MediaViewer
           {...viewerProps}
-          count={1}
-          renderPhoto={() => (
-            <MediaImage
-              mediaKey={openImageKey}
-              label={t('chat.kinds.image')}
-              contentFit="contain"
-              style={StyleSheet.absoluteFill}
-            />
-          )}
+          mediaKeys={[openImageKey]}
+          getLabel={() => t('chat.kinds.image')}
         />
       )}
     </>

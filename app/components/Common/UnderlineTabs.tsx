@@ -1,24 +1,44 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../constants/theme';
+import { Icon } from './Icon';
 import { OptionTabs, type TabListProps } from './OptionTabs';
 
+/** The blank space after the last label. */
+const END_PADDING = spacing.sm + spacing.md;
+
 export function UnderlineTabs<Value extends string>(props: TabListProps<Value>) {
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(0);
+  const hasHiddenTabs = contentWidth - viewportWidth - scrollOffset > END_PADDING;
+
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    >
-      <OptionTabs
-        {...props}
-        textVariant="label"
-        tabStyle={styles.tab}
-        selectedTabStyle={styles.selected}
-      />
-    </ScrollView>
+    <View onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.x)}
+        scrollEventThrottle={16}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      >
+        <OptionTabs
+          {...props}
+          textVariant="label"
+          tabStyle={styles.tab}
+          selectedTabStyle={styles.selected}
+        />
+      </ScrollView>
+      {hasHiddenTabs && (
+        <View style={styles.overflowHint}>
+          <Icon name="chevron-forward" size={sizes.icon.inline} color="hint" />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -29,6 +49,16 @@ const styles = StyleSheet.create({
     borderBottomWidth: sizes.border,
     borderBottomColor: colors.divider,
     backgroundColor: colors.surface,
+  },
+  overflowHint: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: sizes.border,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
   },
   content: { paddingHorizontal: spacing.sm },
   tab: {

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { radii } from '../../constants/theme';
 import { useCapabilities } from '../../hooks/account/useCapabilities';
 import { ChipRow } from '../Common/ChipRow';
-import { PhotoViewer } from '../Common/PhotoViewer';
 import { PressableScale } from '../Common/PressableScale';
 import { SectionHeading } from '../Common/SectionHeading';
 import { MediaImage } from '../Media/MediaImage';
+import { MediaViewer } from '../Media/MediaViewer';
 import { sectionStyles } from './sectionStyles';
 
 type PhotoStripSectionProps = { photoKeys: string[] };
@@ -22,20 +22,7 @@ export function PhotoStripSection({ photoKeys }: PhotoStripSectionProps) {
   if (!hasMedia || photoKeys.length === 0) return null;
 
   const getPhotoLabel = (index: number) =>
-    t('profile.photo', { position: index + 1, total: photoKeys.length });
-
-  function renderFullPhoto(index: number) {
-    const photoKey = photoKeys[index];
-    if (!photoKey) return null;
-    return (
-      <MediaImage
-        mediaKey={photoKey}
-        label={getPhotoLabel(index)}
-        contentFit="contain"
-        style={StyleSheet.absoluteFill}
-      />
-    );
-  }
+    t('photos.photoOfTotal', { position: index + 1, total: photoKeys.length });
 
   return (
     <View style={sectionStyles.section}>
@@ -51,11 +38,11 @@ export function PhotoStripSection({ photoKeys }: PhotoStripSectionProps) {
           </PressableScale>
         ))}
       </ChipRow>
-      <PhotoViewer
+      <MediaViewer
         isOpen={viewerIndex !== null}
-        count={photoKeys.length}
+        mediaKeys={photoKeys}
         initialIndex={viewerIndex ?? 0}
-        renderPhoto={renderFullPhoto}
+        getLabel={getPhotoLabel}
         onClose={() => setViewerIndex(null)}
       />
     </View>

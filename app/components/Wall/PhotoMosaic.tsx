@@ -41,7 +41,7 @@ export function PhotoMosaic({ post }: PhotoMosaicProps) {
     return (
       <PressableScale
         key={photoIndex}
-        aria-label={t('wall.post.photo', { position: photoIndex + 1, total })}
+        aria-label={t('photos.photoOfTotal', { position: photoIndex + 1, total })}
         onPress={() => openPostSheet({ kind: 'photos', post, photoIndex })}
         style={styles.tile}
       >

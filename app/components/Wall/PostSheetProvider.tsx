@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { PostView } from '../../../domain/contract/wall';
 import { cachePostDetail } from '../../controllers/wall/postCache';
 import { PostSheetContext, type PostSheetRequest } from '../../hooks/wall/useOpenPostSheet';
+import { MediaViewer } from '../Media/MediaViewer';
 import { ContentMenuSheet } from './ContentMenuSheet';
-import { PostPhotoViewer } from './PostPhotoViewer';
 import { SharePostSheet } from './SharePostSheet';
 
 type PostSheetProviderProps = {
@@ -16,6 +17,7 @@ type PostSheetProviderProps = {
 
 /** Renders one set of sheets for all the post cards in `children`. */
 export function PostSheetProvider({ onPostRemoved, children }: PostSheetProviderProps) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   // `request` outlives `isOpen`, so that a sheet keeps its content while it animates out.
   const [request, setRequest] = useState<PostSheetRequest | null>(null);
@@ -49,9 +51,15 @@ export function PostSheetProvider({ onPostRemoved, children }: PostSheetProvider
             onRemoved={onPostRemoved}
           />
           <SharePostSheet {...getSheetProps('share')} postId={request.post.id} />
-          <PostPhotoViewer
+          <MediaViewer
             {...getSheetProps('photos')}
-            imageKeys={request.post.imageKeys}
+            mediaKeys={request.post.imageKeys}
+            getLabel={(index) =>
+              t('photos.photoOfTotal', {
+                position: index + 1,
+                total: request.post.imageKeys.length,
+              })
+            }
             initialIndex={request.photoIndex}
           />
         </>
