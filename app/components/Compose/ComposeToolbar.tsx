@@ -1,18 +1,17 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { COUNT_LIMITS, TEXT_LIMITS } from '../../../domain/limits';
+import { COUNT_LIMITS } from '../../../domain/limits';
 import { spacing } from '../../constants/layout';
-import type { PostContent } from '../../controllers/wall/postController';
 import { useCapabilities } from '../../hooks/account/useCapabilities';
 import { Button } from '../Common/Button';
-import { CharacterCounter } from '../Common/CharacterCounter';
 import { ConfirmSheet } from '../Common/ConfirmSheet';
 import { IconButton } from '../Common/IconButton';
 
 type ComposeToolbarProps = {
-  content: PostContent;
+  photoCount: number;
+  counter: ReactNode;
   isPicking: boolean;
   disabled: boolean;
   onPickPhotos: (maxCount: number) => void;
@@ -21,7 +20,8 @@ type ComposeToolbarProps = {
 };
 
 export function ComposeToolbar({
-  content,
+  photoCount,
+  counter,
   isPicking,
   disabled,
   onPickPhotos,
@@ -30,7 +30,7 @@ export function ComposeToolbar({
   const { t } = useTranslation();
   const { hasMedia } = useCapabilities();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const remainingPhotoCount = COUNT_LIMITS.postPhotos - content.imageKeys.length;
+  const remainingPhotoCount = COUNT_LIMITS.postPhotos - photoCount;
 
   function confirmDiscard() {
     onDiscard?.();
@@ -56,9 +56,7 @@ export function ComposeToolbar({
           onPress={() => onPickPhotos(remainingPhotoCount)}
         />
       )}
-      <View style={styles.counter}>
-        <CharacterCounter text={content.text} limit={TEXT_LIMITS.post} />
-      </View>
+      <View style={styles.counter}>{counter}</View>
       <IconButton
         icon="trash-outline"
         color="hint"

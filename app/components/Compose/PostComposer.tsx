@@ -1,4 +1,3 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,6 +17,7 @@ import { ScrollBody } from '../Common/ScrollBody';
 import { ComposeToolbar } from './ComposeToolbar';
 import { PostCityField } from './PostCityField';
 import { PostPhotosField } from './PostPhotosField';
+import { PostTextCounter } from './PostTextCounter';
 import { PostTextField } from './PostTextField';
 
 type PostComposerProps = { editedPost?: PostView; onClose: () => void };
@@ -25,13 +25,10 @@ type PostComposerProps = { editedPost?: PostView; onClose: () => void };
 export function PostComposer({ editedPost, onClose }: PostComposerProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { form, content, hasChanges, isSubmitting, ...composer } = usePostComposer(
-    editedPost,
-    onClose,
-  );
+  const { form, category, city, imageKeys, hasChanges, isSubmitting, ...composer } =
+    usePostComposer(editedPost, onClose);
   const { pickPhotos, isPicking } = usePhotoPicker('post', composer.appendPhotos);
-  const { field, fieldState } = useController({ control: form.control, name: 'text' });
-  const textError = describeFieldError(fieldState.error);
+  const textError = describeFieldError(form.formState.errors.text);
 
   function closeComposer() {
     if (hasChanges && !isSubmitting) showToast(t('compose.draftSaved'));
@@ -58,7 +55,8 @@ export function PostComposer({ editedPost, onClose }: PostComposerProps) {
         <>
           {!!textError && <FieldError message={textError} />}
           <ComposeToolbar
-            content={content}
+            photoCount={imageKeys.length}
+            counter={<PostTextCounter control={form.control} />}
             isPicking={isPicking}
             disabled={isSubmitting}
             onPickPhotos={pickPhotos}
@@ -76,17 +74,16 @@ export function PostComposer({ editedPost, onClose }: PostComposerProps) {
             value,
             label: t(`wall.categories.${value}`),
           }))}
-          value={content.category}
+          value={category}
           onChange={(category) => form.setValue('category', category)}
         />
-        <PostCityField city={content.city} onChange={(city) => form.setValue('city', city)} />
+        <PostCityField city={city} onChange={(city) => form.setValue('city', city)} />
         <PostTextField
-          value={field.value}
-          placeholder={t(`compose.prompts.${content.category}`)}
+          control={form.control}
+          placeholder={t(`compose.prompts.${category}`)}
           readOnly={isSubmitting}
-          onChangeText={field.onChange}
         />
-        <PostPhotosField imageKeys={content.imageKeys} onRemove={composer.removePhoto} />
+        <PostPhotosField imageKeys={imageKeys} onRemove={composer.removePhoto} />
       </ScrollBody>
     </Screen>
   );

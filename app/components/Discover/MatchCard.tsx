@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +17,8 @@ import { OverlapDetails } from './OverlapDetails';
 
 type MatchCardProps = { match: Match };
 
-export function MatchCard({ match }: MatchCardProps) {
+/** Memoized because the list renders again whenever a refetch starts or ends. */
+export const MatchCard = memo(function MatchCard({ match }: MatchCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member, localCity, reason } = match;
@@ -56,7 +58,7 @@ export function MatchCard({ match }: MatchCardProps) {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 10, padding: 14 },

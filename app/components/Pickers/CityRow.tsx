@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { CityLabel } from '../../../domain/cities/types';
@@ -8,7 +9,8 @@ type CityRowProps = {
   onSelect: (city: CityLabel) => void;
 };
 
-export function CityRow({ city, onSelect }: CityRowProps) {
+/** Memoized so that a keystroke does not render the previous results again. */
+export const CityRow = memo(function CityRow({ city, onSelect }: CityRowProps) {
   const { name, region, country } = city;
 
   return (
@@ -22,7 +24,7 @@ export function CityRow({ city, onSelect }: CityRowProps) {
       style={styles.row}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 0 },

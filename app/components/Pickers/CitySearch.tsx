@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -23,6 +23,8 @@ export function CitySearch({ offersLocation, suggestions, onSelect }: CitySearch
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const { query, cities } = useCitySearch(searchText);
+  // Mounting the rows takes far longer than the search, and must not delay the typed character.
+  const deferredCities = useDeferredValue(cities);
 
   const renderCity = (city: CityLabel) => <CityRow key={city.id} city={city} onSelect={onSelect} />;
   const renderHint = (hint: string) => (
@@ -49,7 +51,9 @@ export function CitySearch({ offersLocation, suggestions, onSelect }: CitySearch
           </>
         ) : (
           <QueryView query={query} skeleton={<SkeletonRows />} isInline>
-            {() => (cities.length > 0 ? cities.map(renderCity) : renderHint(t('cities.noMatch')))}
+            {() =>
+              cities.length > 0 ? deferredCities.map(renderCity) : renderHint(t('cities.noMatch'))
+            }
           </QueryView>
         )}
       </ScrollView>

@@ -14,16 +14,23 @@ import { useDraftForm } from '../common/useDraftForm';
 
 const postFormSchema = postSchema.safeExtend({ city: z.custom<CityLabel | null>() });
 
+export type PostFormControl = ReturnType<typeof usePostDraft>['form']['control'];
+
 /** The form of a new post, or of the changes to `editedPost`. Its values persist as a draft. */
 export function usePostDraft(editedPost?: PostView) {
   const [initialValues] = useState(() => buildInitialValues(editedPost));
   const draftKey = `post:${editedPost?.id ?? 'new'}`;
   const { form, clearDraft } = useDraftForm(draftKey, postFormSchema, initialValues);
-  const [category, text, imageKeys, city] = useWatch({
-    control: form.control,
-    name: ['category', 'text', 'imageKeys', 'city'],
+  const { control } = form;
+  // `text` is not watched here, so that a keystroke does not render the whole composer.
+  const [category, imageKeys, city] = useWatch({
+    control,
+    name: ['category', 'imageKeys', 'city'],
   });
-  const content: PostContent = { category, text, imageKeys, city };
+  const hasChanges = useWatch({
+    control,
+    compute: (content: PostContent) => isDraftChanged(content, editedPost),
+  });
 
   function setImageKeys(keys: string[]) {
     form.setValue('imageKeys', keys);
@@ -44,22 +51,28 @@ export function usePostDraft(editedPost?: PostView) {
 
   // After a lost response a draft can outlive its publication. Reusing its id would edit that post.
   const discardPublishedDraft = useEffectEvent(() => {
-    const publishedPost = findFeedPost(form.getValues('postId'));
-    if (!editedPost && publishedPost && hasSameContent(publishedPost, content)) discardDraft();
+    const draft = form.getValues();
+    const publishedPost = findFeedPost(draft.postId);
+    if (!editedPost && publishedPost && hasSameContent(publishedPost, draft)) discardDraft();
   });
   useEffect(() => discardPublishedDraft(), []);
 
   return {
     form,
-    content,
-    hasChanges: editedPost
-      ? !hasSameContent(editedPost, content)
-      : !isBlank(text) || imageKeys.length > 0,
+    category,
+    imageKeys,
+    city,
+    hasChanges,
     appendPhotos: (keys: string[]) => setImageKeys([...form.getValues('imageKeys'), ...keys]),
     removePhoto,
     discardDraft,
     clearDraft,
   };
+}
+
+function isDraftChanged(content: PostContent, editedPost?: PostView): boolean {
+  if (editedPost) return !hasSameContent(editedPost, content);
+  return !isBlank(content.text) || content.imageKeys.length > 0;
 }
 
 /** A new post starts with the category and the city that the feed is filtered by. */

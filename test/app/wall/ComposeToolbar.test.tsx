@@ -4,12 +4,10 @@ import { ComposeToolbar } from '../../../app/components/Compose/ComposeToolbar';
 import '../../../app/locales/i18n';
 import { registerServices } from '../../../app/services/appServices';
 
-const EMPTY_CONTENT = { category: 'tip', text: '', imageKeys: [], city: null };
-
 test('the composer offers photos with a media store', async () => {
   registerServices({ media: {} });
 
-  render(<ComposeToolbar content={EMPTY_CONTENT} />);
+  render(<ComposeToolbar photoCount={0} />);
 
   expect(await screen.findByRole('button', { name: 'Add photos' })).toBeOnTheScreen();
 });
@@ -17,7 +15,7 @@ test('the composer offers photos with a media store', async () => {
 test('the composer has no photo control without a media store', async () => {
   registerServices({});
 
-  render(<ComposeToolbar content={EMPTY_CONTENT} />);
+  render(<ComposeToolbar photoCount={0} />);
   await screen.findByRole('button', { name: 'Discard draft' });
 
   expect(screen.queryByRole('button', { name: 'Add photos' })).toBeNull();
