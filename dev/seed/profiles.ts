@@ -3,6 +3,7 @@ import { CITY_IDS } from './cityIds';
 import { getSeedEmail, HANDLES, PEOPLE, type Community, type Handle } from './community';
 import { patchUser } from './factories';
 import { LOCALS } from './people/locals';
+import type { SeedPerson } from './people/SeedPerson';
 import { SCENE_NAMES } from './pictures/landscapes';
 import { renderPortrait } from './pictures/portraits';
 
@@ -11,21 +12,23 @@ const REFERRED_BY_MAYA: Handle[] = ['hanna', 'sam'];
 /** Submits every profile and takes it through referral, approval and the ID check. */
 export async function seedProfiles(community: Community): Promise<void> {
   const { server, members } = community;
-  const approvedHandles = HANDLES.filter((handle) => PEOPLE[handle].state !== 'pending');
-  const pendingHandles = HANDLES.filter((handle) => PEOPLE[handle].state === 'pending');
+  const listHandles = (...states: SeedPerson['state'][]) =>
+    HANDLES.filter((handle) => states.includes(PEOPLE[handle].state));
 
   for (const handle of REFERRED_BY_MAYA) {
     await patchUser(server, members[handle].id, { referredBy: members.maya.id });
   }
-  for (const handle of approvedHandles) await submitProfile(community, handle);
+  await submitProfile(community, 'robin');
   await setAdminRole(server, getSeedEmail('robin'), true);
 
-  for (const [index, handle] of approvedHandles.entries()) {
+  // Maya is first, because a referral code counts only while its owner is approved.
+  for (const [index, handle] of listHandles('approved', 'verified').entries()) {
     community.setHoursAgo(119 * 24 - index);
+    await submitProfile(community, handle);
     await approveProfile(community, handle);
     if (PEOPLE[handle].state === 'verified') await verifyIdentity(community, handle);
   }
-  for (const [index, handle] of pendingHandles.entries()) {
+  for (const [index, handle] of listHandles('pending').entries()) {
     community.setHoursAgo(3 + index * 7);
     await submitProfile(community, handle);
   }
