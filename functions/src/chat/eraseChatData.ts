@@ -33,7 +33,7 @@ async function eraseMemberContent(
   userId: string,
 ): Promise<void> {
   const ownMessages = getMessages(db, id).where('senderId', '==', userId);
-  await updateDocuments(ownMessages, EMPTY_MESSAGE_CONTENT);
+  await updateDocuments(ownMessages, { ...EMPTY_MESSAGE_CONTENT });
   await getReceipts(db, id).doc(userId).delete();
 
   // After the messages, or a late trigger could write a preview from one that still has its text.

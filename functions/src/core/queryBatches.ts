@@ -1,4 +1,9 @@
-import type { DocumentData, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type {
+  DocumentData,
+  Query,
+  QueryDocumentSnapshot,
+  UpdateData,
+} from 'firebase-admin/firestore';
 
 const DEFAULT_BATCH_SIZE = 100;
 
@@ -32,7 +37,7 @@ export async function deleteDocuments(query: Query<unknown>): Promise<void> {
 
 export async function updateDocuments<Document extends DocumentData>(
   query: Query<Document>,
-  changes: NoInfer<Partial<Document>>,
+  changes: NoInfer<UpdateData<Document>>,
 ): Promise<void> {
   for await (const snapshots of iterateBatches(query)) {
     const batch = query.firestore.batch();
