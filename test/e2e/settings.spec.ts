@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { createMember } from '../../dev/seed/factories';
 import { getNotificationSettings } from '../../functions/src/push/collections';
 import { checkScreen, expect, test } from './support';
-import { getSheet } from './support/locators';
+import { getSheet, getTextbox, pressButton, submitSheet } from './support/locators';
+import { dropResponse, interceptOperation } from './support/network';
 
 test('a notification switch is stored for the server', async ({ server, openAppAs }) => {
   const member = await createMember(server, { email: `mia.${Date.now()}@example.test` });
@@ -60,6 +61,23 @@ test('feedback is listed with its status and answer', async ({ server, openAppAs
   await page.reload();
   await expect(page.getByText('On our list!')).toBeVisible();
   await checkScreen(page, 'feedback');
+});
+
+test('feedback rewritten after a lost response is stored', async ({ server, openAppAs }) => {
+  const member = await createMember(server);
+  const person = await openAppAs(member.id, '/feedback');
+  const { page } = person;
+  const stopIntercepting = await interceptOperation(person, 'createFeedback', dropResponse);
+  await pressButton(page, 'Write to us');
+  await getTextbox(page, 'Your message').fill('Please add ferry routes.');
+  await pressButton(page, 'Send');
+  await expect(page.getByText("That didn't go through.")).toBeVisible();
+  stopIntercepting();
+
+  await getTextbox(page, 'Your message').fill('Please add night trains.');
+  await submitSheet(page, 'Send');
+
+  await expect(page.getByText('Please add night trains.')).toBeVisible();
 });
 
 test('the theme row is marked as coming soon', async ({ server, openAppAs }) => {

@@ -82,7 +82,11 @@ export function FeedbackSheet({ isOpen, onClose }: FeedbackSheetProps) {
             limit={TEXT_LIMITS.feedback}
             value={field.value}
             error={describeFieldError(fieldState.error)}
-            onChangeText={field.onChange}
+            onChangeText={(text) => {
+              // After a lost response, the server would ignore new text sent with the old id.
+              form.setValue('feedbackId', randomUUID());
+              field.onChange(text);
+            }}
           />
         )}
       />

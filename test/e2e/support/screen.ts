@@ -25,7 +25,7 @@ function waitForStableLayout(page: Page) {
 }
 
 /** Fails on any serious or critical axe violation. */
-export async function expectAccessible(page: Page) {
+async function expectAccessible(page: Page) {
   await waitForStableLayout(page);
   // Legacy mode skips the extra page that axe opens to merge the results of iframes.
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
@@ -36,7 +36,7 @@ export async function expectAccessible(page: Page) {
 }
 
 /** With SCREENSHOTS=1, saves `screenshots/<name>-390.png` and `-320.png`. Otherwise does nothing. */
-export async function saveScreenshot(page: Page, name: string) {
+async function saveScreenshot(page: Page, name: string) {
   if (!process.env.SCREENSHOTS) return;
   const originalViewport = page.viewportSize();
   for (const viewport of SCREENSHOT_VIEWPORTS) {
