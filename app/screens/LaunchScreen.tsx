@@ -18,7 +18,11 @@ export function LaunchScreen() {
       <StatusBar style="light" />
       <BrandMark />
       {isOnline ? (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.onColor} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={t('common.loading')}
+          color={colors.onColor}
+        />
       ) : (
         <AppText color="onNightMuted" align="center">
           {t('navigation.launchOffline')}

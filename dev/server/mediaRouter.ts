@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { raw, Router, type Request, type RequestHandler } from 'express';
 
+import { PHOTO_MAX_BYTES } from '../../domain/limits';
 import { parseMediaKey } from '../../domain/media';
 import { getUsers } from '../../functions/src/members/collections';
 import type { AdminClients } from './adminClients';
@@ -9,7 +10,6 @@ import { createMediaFiles } from './mediaFiles';
 type KeyParams = Record<'kind' | 'ownerId' | 'name', string>;
 
 const KEY_ROUTE = '/:kind/:ownerId/:name';
-const MAX_FILE_SIZE = '5mb';
 const READ_GRANT_LIFETIME_MS = 15 * 60_000;
 
 function getKey({ params }: Request<KeyParams>): string {
@@ -74,7 +74,7 @@ export function createMediaRouter({ auth, db }: AdminClients, mediaDirectory: st
     response.json({ grant });
   });
 
-  const parseBody = raw({ type: () => true, limit: MAX_FILE_SIZE });
+  const parseBody = raw({ type: () => true, limit: PHOTO_MAX_BYTES });
   router.put(KEY_ROUTE, requireOwner, parseBody, async (request, response) => {
     await files.write(getKey(request), request.body as Buffer);
     response.sendStatus(204);

@@ -26,7 +26,7 @@ export const reportFieldsSchema = z.object({
   note: createTextSchema(TEXT_LIMITS.reportNote),
 });
 
-export const feedbackFieldsSchema = z.object({
+const feedbackFieldsSchema = z.object({
   kind: z.enum(FEEDBACK_KINDS),
   text: createRequiredTextSchema(TEXT_LIMITS.feedback),
 });

@@ -1,4 +1,5 @@
-import { execa } from 'execa';
+import { spawnSync } from 'node:child_process';
+
 import { expect, test } from 'vitest';
 
 import { setAdminRole } from '../../../functions/src/admin/setAdminRole';
@@ -7,8 +8,8 @@ import { createModerationFixture, listItems, readAuditRows } from '../support/mo
 import { readUser } from '../support/testServer';
 
 function runRoleScript(...scriptArguments) {
-  return execa('node', ['--import', 'tsx', 'scripts/adminRole.ts', ...scriptArguments], {
-    reject: false,
+  return spawnSync('node', ['--import', 'tsx', 'scripts/adminRole.ts', ...scriptArguments], {
+    encoding: 'utf8',
   });
 }
 
@@ -16,9 +17,9 @@ test('the script makes a pending member an admin and logs it as the operator', a
   const { server, admin, member } = await createModerationFixture({ status: 'pending' });
   const email = member.user.email.toUpperCase();
 
-  const { stdout } = await runRoleScript('grant', email, '--project', server.projectId);
+  const { stdout } = runRoleScript('grant', email, '--project', server.projectId);
 
-  expect(stdout).toBe(`${email} now has the admin role.`);
+  expect(stdout).toBe(`${email} now has the admin role.\n`);
   expect(await readUser(server, member)).toMatchObject({ role: 'admin', status: 'approved' });
   expect((await server.auth.getUser(member.id)).customClaims).toEqual({ role: 'admin' });
   expect(await listItems(admin, 'listAdminActions')).toMatchObject([
@@ -27,8 +28,8 @@ test('the script makes a pending member an admin and logs it as the operator', a
 });
 
 test('the script prints its usage for missing arguments', async () => {
-  expect(await runRoleScript('grant')).toMatchObject({
-    exitCode: 1,
+  expect(runRoleScript('grant')).toMatchObject({
+    status: 1,
     stderr: expect.stringMatching(/^Usage: /),
   });
 });

@@ -6,7 +6,7 @@ import { advanceTime, createMember, createTestServer } from '../support/testServ
 export { buildCommentInput, buildPostInput, cloneMembers } from '../../../dev/seed/wallFactories';
 
 /** Each write advances the clock by one second, so creation order is list order. */
-export function createWallDriver(server) {
+function createWallDriver(server) {
   function callLater(member, operation, input) {
     advanceTime(server, { seconds: 1 });
     return member.call(operation, input);
