@@ -26,7 +26,7 @@ export const MatchCard = memo(function MatchCard({ match }: MatchCardProps) {
   return (
     <Card role="article" aria-label={member.displayName} style={styles.card}>
       <PressableScale
-        accessibilityHint={t('discover.card.openProfile')}
+        accessibilityHint={t('common.openProfileHint')}
         onPress={() => navigation.navigate('Profile', { memberId: member.id })}
         style={styles.summary}
       >
