@@ -1,5 +1,5 @@
 import { buildProfileInput, createMember } from '../../dev/seed/factories';
-import { readUser } from '../functions/signIn/signInSteps';
+import { readUser } from '../functions/support/testServer';
 import { checkScreen, expect, storePhoto, test } from './support';
 import { expectHeading, getTextbox, pressButton } from './support/locators';
 import { LONG_NAME } from './support/members';
@@ -32,7 +32,7 @@ test('an unsaved edit survives a restart and is then saved', async ({ server }) 
   await pressButton(page, 'Save');
 
   await expectHeading(page, 'Discover');
-  expect((await readUser(server, member.id)).profile.bio).toBe(ARABIC_BIO);
+  expect((await readUser(server, member)).profile.bio).toBe(ARABIC_BIO);
 });
 
 test('a bio of joined emoji is refused one unit past the limit, and kept', async () => {
@@ -55,7 +55,7 @@ test('a new name clears the badge after a warning', async ({ server }) => {
   await pressButton(page, 'Change name and remove badge');
 
   await expectHeading(page, 'Discover');
-  expect(await readUser(server, member.id)).toMatchObject({
+  expect(await readUser(server, member)).toMatchObject({
     verification: 'none',
     profile: { displayName: LONG_NAME },
   });

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 
 import { buildProfileInput, createMember } from '../../dev/seed/factories';
-import { readUser } from '../functions/signIn/signInSteps';
+import { readUser } from '../functions/support/testServer';
 import { checkScreen, expect, storePhoto, test } from './support';
 import { expectHeading, pressButton } from './support/locators';
 import { createImage, pickImages } from './support/signUpSteps';
@@ -20,7 +20,7 @@ async function savePhotos(server, page) {
   await expect(page.getByText('Main', { exact: true })).toBeVisible();
   await pressButton(page, 'Save');
   await expectHeading(page, 'Discover');
-  return (await readUser(server, member.id)).profile.photoKeys;
+  return (await readUser(server, member)).profile.photoKeys;
 }
 
 function openStoredImage(key) {

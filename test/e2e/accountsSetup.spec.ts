@@ -1,5 +1,5 @@
 import { createMember } from '../../dev/seed/factories';
-import { readUser } from '../functions/signIn/signInSteps';
+import { readUser } from '../functions/support/testServer';
 import { checkScreen, expect, test } from './support';
 import { chooseCity, expectHeading, getTextbox, pressButton } from './support/locators';
 import { LONG_NAME } from './support/members';
@@ -67,7 +67,7 @@ test('every field of the draft survives a restart and is saved', async ({ server
   await pressButton(page, 'Submit profile');
 
   await expectHeading(page, 'Your profile is in review');
-  expect((await readUser(server, newcomer.id)).profile).toMatchObject({
+  expect((await readUser(server, newcomer)).profile).toMatchObject({
     displayName: 'Maya',
     birthDate: '1995-04-12',
     gender: 'female',

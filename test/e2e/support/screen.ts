@@ -38,13 +38,15 @@ async function expectAccessible(page: Page) {
 /** With SCREENSHOTS=1, saves `screenshots/<name>-390.png` and `-320.png`. Otherwise does nothing. */
 async function saveScreenshot(page: Page, name: string) {
   if (!process.env.SCREENSHOTS) return;
+  // The link pages have no dev tab, and their Content-Security-Policy refuses an injected style.
+  const hasDevTab = (await page.getByTestId('dev-menu-tab').count()) > 0;
   const originalViewport = page.viewportSize();
   for (const viewport of SCREENSHOT_VIEWPORTS) {
     await page.setViewportSize(viewport);
     await waitForStableLayout(page);
     await page.screenshot({
       path: `screenshots/${name}-${viewport.width}.png`,
-      style: HIDE_DEV_TAB,
+      style: hasDevTab ? HIDE_DEV_TAB : undefined,
     });
   }
   if (originalViewport) await page.setViewportSize(originalViewport);
