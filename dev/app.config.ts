@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 
 // This root only serves JavaScript. Native builds take their settings from ../app.config.ts.
@@ -9,7 +11,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  web: { output: 'single', favicon: '../app/assets/favicon.png' },
+  web: { output: 'single', favicon: path.resolve(__dirname, '../app/assets/favicon.png') },
   extra: { usesDeviceMedia: process.env.WAYFELLOW_DEVICE_MEDIA === 'true' },
 };
 

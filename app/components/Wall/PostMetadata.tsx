@@ -43,12 +43,15 @@ export function PostMetadata({ post }: PostMetadataProps) {
           </AppText>
         </>
       )}
-      <ContentAge content={post} />
+      <View style={styles.age}>
+        <ContentAge content={post} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-  city: { maxWidth: '100%', padding: CITY_TARGET_PADDING, margin: -CITY_TARGET_PADDING },
+  line: { flexDirection: 'row', columnGap: spacing.xs },
+  age: { maxWidth: '70%' },
+  city: { flexShrink: 1, padding: CITY_TARGET_PADDING, margin: -CITY_TARGET_PADDING },
 });
