@@ -26,7 +26,7 @@ export const reportFieldsSchema = z.object({
   note: createTextSchema(TEXT_LIMITS.reportNote),
 });
 
-const feedbackFieldsSchema = z.object({
+export const feedbackFieldsSchema = z.object({
   kind: z.enum(FEEDBACK_KINDS),
   text: createRequiredTextSchema(TEXT_LIMITS.feedback),
 });

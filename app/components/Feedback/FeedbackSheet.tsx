@@ -1,11 +1,11 @@
-import { randomUUID } from 'expo-crypto';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { safetyContract } from '../../../domain/contract/safety';
+import { feedbackFieldsSchema } from '../../../domain/contract/safety';
 import { TEXT_LIMITS } from '../../../domain/limits';
 import { FEEDBACK_KINDS } from '../../../domain/vocabulary';
 import { useOperationMutation } from '../../hooks/api/useOperationMutation';
+import { useContentId } from '../../hooks/common/useContentId';
 import { useDraftForm } from '../../hooks/common/useDraftForm';
 import { describeFieldError } from '../../services/errorMessages';
 import { showToast } from '../../services/toastService';
@@ -17,29 +17,24 @@ import { FEEDBACK_ICONS } from './feedbackIcons';
 
 type FeedbackSheetProps = { isOpen: boolean; onClose: () => void };
 
-const createEmptyFeedback = () => ({
-  feedbackId: randomUUID(),
-  kind: 'support' as const,
-  text: '',
-});
+const EMPTY_FEEDBACK = { kind: 'support', text: '' } as const;
 
 export function FeedbackSheet({ isOpen, onClose }: FeedbackSheetProps) {
   const { t } = useTranslation();
-  const { form, clearDraft } = useDraftForm(
-    'feedback',
-    safetyContract.createFeedback.input,
-    createEmptyFeedback(),
-  );
+  const getContentId = useContentId();
+  const { form, clearDraft } = useDraftForm('feedback', feedbackFieldsSchema, EMPTY_FEEDBACK);
   const { mutate, isPending, disabledReason } = useOperationMutation('createFeedback', {
     invalidates: ['listOwnFeedback'],
     onSuccess: () => {
-      form.reset(createEmptyFeedback());
+      form.reset(EMPTY_FEEDBACK);
       clearDraft();
       onClose();
       showToast(t('feedback.sent'));
     },
   });
-  const submitFeedback = form.handleSubmit((feedback) => mutate(feedback));
+  const submitFeedback = form.handleSubmit((feedback) =>
+    mutate({ ...feedback, feedbackId: getContentId(feedback) }),
+  );
   const kindOptions = FEEDBACK_KINDS.map((kind) => ({
     value: kind,
     label: t(`feedback.kinds.${kind}`),
@@ -82,11 +77,7 @@ export function FeedbackSheet({ isOpen, onClose }: FeedbackSheetProps) {
             limit={TEXT_LIMITS.feedback}
             value={field.value}
             error={describeFieldError(fieldState.error)}
-            onChangeText={(text) => {
-              // After a lost response, the server would ignore new text sent with the old id.
-              form.setValue('feedbackId', randomUUID());
-              field.onChange(text);
-            }}
+            onChangeText={field.onChange}
           />
         )}
       />

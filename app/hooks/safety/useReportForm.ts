@@ -1,15 +1,13 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { reportFieldsSchema, type ReportTarget } from '../../../domain/contract/safety';
 import type { MemberSummary } from '../../../domain/contract/views';
-import { idSchema } from '../../../domain/schemas/fields';
 import { blockMember } from '../../controllers/connections/blockController';
 import { callOperation } from '../../services/apiService';
 import { showToast } from '../../services/toastService';
 import { useAction } from '../api/useAction';
+import { useContentId } from '../common/useContentId';
 import { useDraftForm } from '../common/useDraftForm';
 
 export interface ReportSubject {
@@ -19,7 +17,6 @@ export interface ReportSubject {
 }
 
 const reportFormSchema = reportFieldsSchema.extend({
-  reportId: idSchema,
   shouldBlock: z.boolean(),
 });
 type ReportFormValues = z.infer<typeof reportFormSchema>;
@@ -29,17 +26,17 @@ export function useReportForm(
   onSent: (hasBlocked: boolean) => void,
 ) {
   const { t } = useTranslation();
-  const [reportId] = useState(() => randomUUID());
+  const getContentId = useContentId();
   const draftKey = `report:${Object.values(target).join(':')}`;
   const { form, clearDraft } = useDraftForm(draftKey, reportFormSchema, {
-    reportId,
     note: '',
     shouldBlock: false,
   });
 
   const action = useAction(
     async ({ shouldBlock, ...fields }: ReportFormValues) => {
-      await callOperation('createReport', { ...fields, target });
+      const report = { ...fields, target };
+      await callOperation('createReport', { ...report, reportId: getContentId(report) });
       if (shouldBlock) await blockMember(member.id);
     },
     {
