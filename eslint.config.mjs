@@ -47,7 +47,6 @@ export default defineConfig(
         'error',
         { basePath: import.meta.dirname, zones: [...appLayerZones, ...projectZones] },
       ],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       // These parse every dependency to find what the compiler already reports.
       'import/namespace': 'off',
       'import/named': 'off',

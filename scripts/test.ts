@@ -25,9 +25,12 @@ runScript(async () => {
   assertEmulatorPrerequisites();
   findChromium();
 
-  // The static checks use one core each. The test runners spread over all cores themselves.
-  await Promise.all([runSteps(['lint']), runSteps(['format:check', 'typecheck', 'knip'])]);
-  await runSteps(['test:domain', 'test:server', 'test:app', 'test:e2e']);
+  // On two cores every step but the browser tests uses one, so two sequences run side by side.
+  await Promise.all([
+    runSteps(['format:check', 'lint', 'test:app']),
+    runSteps(['typecheck', 'knip', 'test:domain', 'test:server']),
+  ]);
+  await runSteps(['test:e2e']);
 
   if (failedSteps.length > 0) throw new ScriptError(`Failed: ${failedSteps.join(', ')}`);
   console.log('All checks passed.');

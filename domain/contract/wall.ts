@@ -76,7 +76,7 @@ export const postSchema = postTargetSchema
   })
   .refine(({ text, imageKeys }) => text !== '' || imageKeys.length > 0, {
     path: ['text'],
-    message: encodeIssue('postEmpty'),
+    error: encodeIssue('postEmpty'),
   });
 
 export const wallContract = {

@@ -11,10 +11,9 @@ export function useDraftForm<Values extends FieldValues, Parsed extends FieldVal
   schema: z.ZodType<Parsed, Values>,
   initialValues: DefaultValues<Values>,
 ) {
-  const [defaultValues] = useState(() => ({
-    ...initialValues,
-    ...(useDraftStore.getState().drafts[key] as Partial<Values> | undefined),
-  }));
+  const [defaultValues] = useState(() =>
+    Object.assign({}, initialValues, useDraftStore.getState().drafts[key]),
+  );
   const form = useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
   const hasDraft = useDraftStore((state) => key in state.drafts);
 
