@@ -8,3 +8,7 @@ export function exportJsonFile(fileName: string, data: unknown): Promise<void> {
   URL.revokeObjectURL(link.href);
   return Promise.resolve();
 }
+
+export function deleteExportedFiles(): void {
+  // A download is in the user's own files. The app keeps no copy.
+}

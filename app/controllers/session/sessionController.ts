@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { onAuthStateChanged, signInWithCustomToken } from 'firebase/auth';
 
 import { getServices } from '../../services/appServices';
+import { deleteExportedFiles } from '../../services/jsonExportService';
 import { wipeMemberStorage } from '../../services/memberStorage';
 import { deletePhotoFile } from '../../services/photos/photoFiles';
 import { startOfflineCache } from '../../services/query/offlineCache';
@@ -57,6 +58,7 @@ export function signOut(): Promise<void> {
       ...stagedKeys.map(deletePhotoFile),
     ]);
     await switchUser(null);
+    deleteExportedFiles();
   });
 }
 

@@ -10,6 +10,7 @@ import {
 } from '../../../app/controllers/session/sessionController';
 import { callOperation } from '../../../app/services/apiService';
 import { registerServices } from '../../../app/services/appServices';
+import { deleteExportedFiles } from '../../../app/services/jsonExportService';
 import { deletePhotoFile } from '../../../app/services/photos/photoFiles';
 import { queryClient } from '../../../app/services/query/queryClient';
 import { saveDraft, useDraftStore } from '../../../app/stores/draftStore';
@@ -19,6 +20,7 @@ import { createAllServices } from '../support/fakeServices';
 import { ANA, buildPhotoKey } from '../support/fixtures';
 import { createOperationHandlers } from '../support/operationHandlers';
 
+jest.mock('../../../app/services/jsonExportService');
 jest.mock('../../../app/services/photos/photoFiles');
 
 const UNAUTHENTICATED_ERROR = new FunctionsError('unauthenticated', 'Refused', {
@@ -145,6 +147,14 @@ describe('a call that settles after another user has signed in', () => {
 
     expect(auth.currentUser.uid).toBe('ben');
   });
+});
+
+test('signing out deletes an exported data file', async () => {
+  jest.mocked(deleteExportedFiles).mockClear();
+
+  await signOut();
+
+  expect(deleteExportedFiles).toHaveBeenCalledTimes(1);
 });
 
 test('a session opens when the write of its user id fails', async () => {
