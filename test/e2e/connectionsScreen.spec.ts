@@ -122,6 +122,26 @@ test('a member blocks from a request and unblocks later', async ({ server, openA
   expect(await ben.call('getProfile', { memberId: ana.id })).toMatchObject({ id: ana.id });
 });
 
+test('a toast that outlives its sheet is never shown twice', async ({ server, openAppAs }) => {
+  const [ana, ben] = await createNamedMembers(server, 'Ana', 'Ben');
+  await sendAction(ben, 'request', ana);
+  const { page } = await openAppAs(ana.id, '/connections');
+  await getButton(page, 'More options, Ben').click();
+  await getButton(page, 'Block').click();
+  const toastCounts = await page.evaluateHandle(() => {
+    const counts = [];
+    const recordCount = () => counts.push(document.body.textContent.split('is blocked').length - 1);
+    new MutationObserver(recordCount).observe(document.body, { subtree: true, childList: true });
+    return counts;
+  });
+
+  await getButton(getSheet(page, 'Block this person?'), 'Block').click();
+  await expect(getSheet(page)).toBeHidden();
+  await expect(page.getByText('is blocked').first()).toBeVisible();
+
+  expect(Math.max(...(await toastCounts.jsonValue()))).toBe(1);
+});
+
 test('an offline cold start shows requests and says why Accept is disabled', async ({
   server,
   openAppAs,

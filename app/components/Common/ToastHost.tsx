@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { FadeInUp, FadeOutUp } from 'react-native-reanimated';
+import { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
@@ -9,7 +9,8 @@ import { Icon } from './Icon';
 
 // Clears the top bar, so that its buttons stay reachable.
 const TOP_OFFSET = 76;
-const ANIMATION = { enter: FadeInUp, exit: FadeOutUp };
+// No exit preset: in a browser it would leave a copy of the toast behind when the top host changes.
+const ANIMATION = { enter: FadeInUp };
 const ICONS = {
   info: <Icon name="information-circle" color="onColor" />,
   error: <Icon name="alert-circle" color="gold" />,
