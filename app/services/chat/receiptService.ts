@@ -35,22 +35,27 @@ export async function fetchOwnReceipt(context: ChatContext): Promise<Receipt> {
 }
 
 export function writeDeliveredMark(context: ChatContext, sentAt: EpochMicros): Promise<void> {
-  return updateOwnReceipt(context, { deliveredUpTo: toTimestamp(sentAt) });
+  return advanceOwnReceipt(context, 'deliveredUpTo', sentAt);
 }
 
 export function writeSeenMark(context: ChatContext, sentAt: EpochMicros): Promise<void> {
-  return updateOwnReceipt(context, { seenUpTo: toTimestamp(sentAt), seenAt: serverTimestamp() });
+  return advanceOwnReceipt(context, 'seenUpTo', sentAt, { seenAt: serverTimestamp() });
 }
 
-/** A denial is not a failure: another device is further ahead, or the conversation is unavailable. */
-async function updateOwnReceipt(
+/** Rejects unless the stored `mark` has reached `sentAt`, so that the caller retries. */
+async function advanceOwnReceipt(
   context: ChatContext,
-  fields: WithFieldValue<ReceiptDocument>,
+  mark: keyof Receipt,
+  sentAt: EpochMicros,
+  extraFields: WithFieldValue<ReceiptDocument> = {},
 ): Promise<void> {
+  const fields = { ...extraFields, [mark]: toTimestamp(sentAt) };
   try {
     await setDoc(getReceiptReference(context, context.userId), fields, { merge: true });
   } catch (error) {
     if (!isPermissionDenied(error)) throw error;
+    // The rules also deny the write when another device of the member is further ahead.
+    if ((await fetchOwnReceipt(context))[mark] < sentAt) throw error;
   }
 }
 
