@@ -1,12 +1,17 @@
 import { Timestamp } from 'firebase/firestore';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import {
   countUnreadMessages,
   fetchNewestPage,
   fetchOlderPage,
 } from '../../app/services/chat/messageService';
-import { fetchOwnReceipt, writeSeenMark } from '../../app/services/chat/receiptService';
+import {
+  fetchOwnReceipt,
+  listenToPartnerReceipt,
+  writeDeliveredMark,
+  writeSeenMark,
+} from '../../app/services/chat/receiptService';
 import { writeMessage } from '../../app/services/chat/writeMessage';
 import { MESSAGE_PAGE_SIZE } from '../../app/utils/chat/messageRanges';
 import { EMPTY_MESSAGE_CONTENT } from '../../domain/chat';
@@ -43,6 +48,20 @@ describe('writeMessage', () => {
 
     expect(await writeMessage(buildContext(ana, ben), buildMessage(messageId))).toBe(expected);
   });
+});
+
+test("listenToPartnerReceipt reports the partner's first receipt and not the member's own", async () => {
+  const { ana, ben } = await createConversation();
+  const receipts = [];
+  onTestFinished(
+    listenToPartnerReceipt(buildContext(ben, ana), (receipt) => receipts.push(receipt)),
+  );
+
+  await writeDeliveredMark(buildContext(ana, ben), 1_000_000);
+
+  await expect
+    .poll(() => receipts, { timeout: 20_000 })
+    .toEqual([{ deliveredUpTo: 1_000_000, seenUpTo: 0 }]);
 });
 
 test('writeSeenMark leaves a mark that another device has moved further', async () => {

@@ -1,9 +1,13 @@
 import {
+  collection,
   doc,
+  documentId,
   getDocFromServer,
   onSnapshot,
+  query,
   serverTimestamp,
   setDoc,
+  where,
   type DocumentSnapshot,
   type Unsubscribe,
   type WithFieldValue,
@@ -15,23 +19,24 @@ import type { Receipt } from '../../utils/chat/types';
 import { isPermissionDenied } from '../firebase/isPermissionDenied';
 import { getConversationReference, toTimestamp, type ChatContext } from './conversationService';
 
+/** Uses a query, because a listener on a missing document can miss its creation. */
 export function listenToPartnerReceipt(
   context: ChatContext,
   onReceipt: (receipt: Receipt) => void,
   onError: (error: Error) => void,
 ): Unsubscribe {
   return onSnapshot(
-    getReceiptReference(context, context.partnerId),
-    (snapshot) => {
-      // After an offline cold start, Firestore reports every document as missing.
-      if (snapshot.exists()) onReceipt(toReceipt(snapshot));
+    query(getReceiptsReference(context), where(documentId(), '==', context.partnerId)),
+    ({ docs: [snapshot] }) => {
+      // After an offline cold start, Firestore reports every query as empty.
+      if (snapshot) onReceipt(toReceipt(snapshot));
     },
     onError,
   );
 }
 
 export async function fetchOwnReceipt(context: ChatContext): Promise<Receipt> {
-  return toReceipt(await getDocFromServer(getReceiptReference(context, context.userId)));
+  return toReceipt(await getDocFromServer(getOwnReceiptReference(context)));
 }
 
 export function writeDeliveredMark(context: ChatContext, sentAt: EpochMicros): Promise<void> {
@@ -51,7 +56,7 @@ async function advanceOwnReceipt(
 ): Promise<void> {
   const fields = { ...extraFields, [mark]: toTimestamp(sentAt) };
   try {
-    await setDoc(getReceiptReference(context, context.userId), fields, { merge: true });
+    await setDoc(getOwnReceiptReference(context), fields, { merge: true });
   } catch (error) {
     if (!isPermissionDenied(error)) throw error;
     // The rules also deny the write when another device of the member is further ahead.
@@ -59,8 +64,12 @@ async function advanceOwnReceipt(
   }
 }
 
-function getReceiptReference(context: ChatContext, memberId: string) {
-  return doc(getConversationReference(context), 'receipts', memberId);
+function getReceiptsReference(context: ChatContext) {
+  return collection(getConversationReference(context), 'receipts');
+}
+
+function getOwnReceiptReference(context: ChatContext) {
+  return doc(getReceiptsReference(context), context.userId);
 }
 
 function toReceipt(snapshot: DocumentSnapshot): Receipt {

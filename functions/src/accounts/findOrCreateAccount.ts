@@ -12,6 +12,7 @@ import type { ServerContext } from '../core/context';
 import { readDocument } from '../core/firestore';
 import { getUsers } from '../members/collections';
 import { buildSearchTerms } from '../members/searchTerms';
+import { createActivitySignal } from '../wall/activity/writeActivity';
 import { getEmailPointer, getReferralCodes } from './collections';
 import { findAccountByEmail } from './findAccount';
 import { readMailbox } from './mailboxes';
@@ -46,6 +47,7 @@ export function findOrCreateAccount(server: ServerContext, email: string): Promi
     transaction.create(userReference, user);
     transaction.create(getReferralCodes(db).doc(user.referralCode), { userId: user.id });
     transaction.set(getEmailPointer(server, email), { userId: user.id });
+    createActivitySignal(server, transaction, user.id);
     return user;
   });
 }

@@ -53,6 +53,15 @@ export function deleteCommentActivity(
   transaction.delete(getActivity(db).doc(buildCommentActivityId(target, 'reply')));
 }
 
+/** The signal exists from sign-up, because a listener on a missing document can miss its creation. */
+export function createActivitySignal(
+  { db }: ServerContext,
+  transaction: Transaction,
+  userId: string,
+): void {
+  transaction.create(getActivitySignals(db).doc(userId), {});
+}
+
 export async function markActivityRead({ db, caller, now }: MemberContext): Promise<void> {
   await getActivitySignals(db).doc(caller.id).set({ readAt: now }, { merge: true });
 }
