@@ -110,5 +110,14 @@ export default defineConfig(
     files: ['test/e2e/**'],
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
+  {
+    files: ['test/e2e/*.spec.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'clock', message: 'It outlasts the test. Use `person.setSystemTime`.' },
+      ],
+    },
+  },
   prettierConfig,
 );

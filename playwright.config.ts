@@ -22,7 +22,12 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: getChromiumLaunchOptions(),
+    launchOptions: getChromiumLaunchOptions([
+      // The pages of one device then share a renderer, which compiles the app once.
+      '--process-per-site',
+      // A test ends before V8's optimizing compilers would repay their CPU time.
+      '--js-flags=--max-opt=1',
+    ]),
   },
   webServer: usesDevStack
     ? undefined

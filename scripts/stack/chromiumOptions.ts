@@ -3,7 +3,7 @@ import type { LaunchOptions } from '@playwright/test';
 import { findChromium } from './prerequisites';
 
 /** The resolver rule blocks every host but loopback. */
-export function getChromiumLaunchOptions(): LaunchOptions {
+export function getChromiumLaunchOptions(extraArgs: string[] = []): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
@@ -16,6 +16,7 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       // Each new window would otherwise start renderers for its address bar, which costs a CPU second.
       '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,InitialWebUI,PreloadTopChromeWebUI,SpareRendererForSitePerProcess,MediaRouter,OptimizationHints,PaintHolding,Translate',
       '--use-fake-device-for-media-stream',
+      ...extraArgs,
     ],
   };
 }

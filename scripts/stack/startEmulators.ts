@@ -74,10 +74,12 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
     env: {
       // The hub's locator file in TMPDIR is named by project id, which all stacks share.
       TMPDIR: runtimeDirectory,
-      JAVA_TOOL_OPTIONS: `-Xmx${heapMegabytes}m`,
+      JAVA_TOOL_OPTIONS: `-Xmx${heapMegabytes}m -XX:TieredStopAtLevel=1 -XX:+UseSerialGC`,
       // The Functions emulator starts one Node process per concurrent call.
       FUNCTIONS_EMULATOR_PARALLEL: '4',
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+      // The CLI would otherwise ask the npm registry for the newest firebase-functions.
+      npm_config_offline: 'true',
       ...options.env,
     },
     readyPattern: /All emulators ready/,

@@ -44,11 +44,11 @@ test('a sign-in survives a restart', async ({ server, openApp }) => {
 });
 
 test('Resend is available after a countdown', async ({ openApp }) => {
-  const { page } = await openApp();
+  const { page, setSystemTime } = await openApp();
   await requestSignInCode(page, createEmail());
   await expect(page.getByRole('button', { name: /^Resend in \d+ s$/ })).toBeDisabled();
 
-  await page.clock.setSystemTime(Date.now() + 61_000);
+  await setSystemTime(Date.now() + 61_000);
 
   await expect(page.getByRole('button', { name: 'Resend code' })).toBeEnabled();
 });

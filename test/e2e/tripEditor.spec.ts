@@ -109,12 +109,12 @@ test("the server's refusal appears under the dates and keeps the notes", async (
   openAppAs,
 }) => {
   const member = await createTraveler('Vera');
-  const { page } = await openAppAs(member.id, '/trip');
+  const { page, setSystemTime } = await openAppAs(member.id, '/trip');
   await selectCity(page, 'Valletta');
   await page.getByRole('textbox', { name: 'Notes' }).fill('Ferries and forts');
   // With a device clock that is two days behind, only the server can refuse the start date.
   const range = buildRelativeRange(-2, 3);
-  await page.clock.setSystemTime(`${range.startDate}T12:00:00Z`);
+  await setSystemTime(`${range.startDate}T12:00:00Z`);
 
   await selectTripDates(page, range);
   await page.getByRole('button', { name: 'Save trip' }).click();

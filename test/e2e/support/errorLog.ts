@@ -1,4 +1,4 @@
-import type { BrowserContext } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 // Chromium logs every 4xx response, including the refusals that tests provoke.
 const REFUSED_REQUEST = /^Failed to load resource: the server responded with a status of 4\d\d/;
@@ -7,15 +7,15 @@ const REFUSED_REQUEST = /^Failed to load resource: the server responded with a s
 const FIRESTORE_CONNECTIVITY_PROBE = '/images/cleardot.gif';
 
 /** Collects console errors, uncaught exceptions and requests to outside hosts. */
-export function createErrorLog(context: BrowserContext) {
+export function createErrorLog(page: Page) {
   const errors: string[] = [];
   const allowedPatterns = [REFUSED_REQUEST];
 
-  context.on('weberror', (webError) => errors.push(`Uncaught ${webError.error().stack}`));
-  context.on('console', (message) => {
+  page.on('pageerror', (error) => errors.push(`Uncaught ${error.stack}`));
+  page.on('console', (message) => {
     if (message.type() === 'error') errors.push(`${message.text()} (${message.location().url})`);
   });
-  context.on('request', (request) => {
+  page.on('request', (request) => {
     const { hostname, pathname } = new URL(request.url());
     const isLocal = ['', 'localhost', '127.0.0.1'].includes(hostname);
     if (!isLocal && pathname !== FIRESTORE_CONNECTIVITY_PROBE) {

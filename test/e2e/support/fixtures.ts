@@ -1,13 +1,14 @@
 import { test as base, expect } from '@playwright/test';
 
 import { connectToStack, type StackServerContext } from '../../../scripts/stack/stackConfig';
-import { createPerson, type DeviceOptions, type Person } from './person';
+import type { DeviceOptions } from './devices';
+import { createPerson, type Person } from './person';
 import { stackConfig } from './stack';
 
 interface TestFixtures {
-  /** Opens the app on a new device, signed out unless `uid` is given. */
-  openApp: (path?: string, options?: DeviceOptions & { uid?: string }) => Promise<Person>;
-  /** Opens the app on a new device where `uid` is already signed in. */
+  /** Opens the app on an empty device, signed out unless `uid` is given. */
+  openApp: (path?: string, options?: DeviceOptions, uid?: string) => Promise<Person>;
+  /** Opens the app on a device where `uid` is already signed in. */
   openAppAs: (uid: string, path?: string, options?: DeviceOptions) => Promise<Person>;
 }
 
@@ -21,7 +22,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   async openApp({ browser, server }, provide) {
     const people: Person[] = [];
-    await provide(async (path = '/', { uid, ...options } = {}) => {
+    await provide(async (path = '/', options, uid) => {
       const customToken = uid && (await server.auth.createCustomToken(uid));
       const person = await createPerson(browser, options, customToken);
       people.push(person);
@@ -34,6 +35,5 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     expect(errors, 'browser errors').toEqual([]);
   },
 
-  openAppAs: ({ openApp }, provide) =>
-    provide((uid, path, options) => openApp(path, { ...options, uid })),
+  openAppAs: ({ openApp }, provide) => provide((uid, path, options) => openApp(path, options, uid)),
 });

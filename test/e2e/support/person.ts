@@ -1,48 +1,34 @@
 import { randomUUID } from 'node:crypto';
-import type { Browser, BrowserContextOptions } from '@playwright/test';
+import type { Browser } from '@playwright/test';
 
 import { fetchJson } from '../../../dev/fetchOk';
 import { PUSH_TOKEN_STORAGE_KEY } from '../../../dev/project';
 import type { PushMessage } from '../../../domain/push';
+import { acquireDevice, releaseDevice, type DeviceOptions } from './devices';
 import { createErrorLog } from './errorLog';
 import { createStoredSession } from './session';
 import { getStackUrl } from './stack';
-
-export type DeviceOptions = Pick<
-  BrowserContextOptions,
-  'timezoneId' | 'locale' | 'geolocation' | 'viewport' | 'permissions' | 'reducedMotion'
->;
 
 export type Person = Awaited<ReturnType<typeof createPerson>>;
 
 const OFFLINE_ERRORS =
   /^Failed to load resource: net::ERR_|^WebSocket connection to .* failed|Could not reach Cloud Firestore backend/;
 
-function getPermissions({ geolocation, permissions = ['camera'] }: DeviceOptions) {
-  return [
-    ...permissions,
-    ...(geolocation ? ['geolocation'] : []),
-    'clipboard-read',
-    'clipboard-write',
-    // A page that was reloaded offline needs this to reach the loopback backend again.
-    'local-network-access',
-  ];
-}
-
-/** One person's device: a browser context with its own storage, network and push token. */
-export async function createPerson(browser: Browser, options: DeviceOptions, customToken?: string) {
+/** One person's app, on a device with empty storage and a new push token. */
+export async function createPerson(
+  browser: Browser,
+  options?: DeviceOptions,
+  customToken?: string,
+) {
   const pushToken = randomUUID();
-  const localStorage = [
+  const device = await acquireDevice(browser, options, [
     { name: PUSH_TOKEN_STORAGE_KEY, value: pushToken },
     ...(customToken ? await createStoredSession(customToken) : []),
-  ];
-  const context = await browser.newContext({
-    ...options,
-    permissions: getPermissions(options),
-    storageState: { cookies: [], origins: [{ origin: getStackUrl('app'), localStorage }] },
-  });
-  const errorLog = createErrorLog(context);
+  ]);
+  const { context } = device;
   const page = await context.newPage();
+  const errorLog = createErrorLog(page);
+  let hasDefaultSettings = options === undefined;
 
   return {
     page,
@@ -51,7 +37,7 @@ export async function createPerson(browser: Browser, options: DeviceOptions, cus
     /** Cuts the network. As on a phone, the app itself still loads, so `page.reload()` works. */
     async goOffline() {
       errorLog.allowError(OFFLINE_ERRORS);
-      await context.route(`${getStackUrl('app')}/**`, async (route) => {
+      await page.route(`${getStackUrl('app')}/**`, async (route) => {
         await route.fulfill({ response: await route.fetch() });
       });
       await context.setOffline(true);
@@ -59,12 +45,17 @@ export async function createPerson(browser: Browser, options: DeviceOptions, cus
 
     goOnline: () => context.setOffline(false),
 
+    setSystemTime(time: number | string) {
+      hasDefaultSettings = false;
+      return context.clock.setSystemTime(time);
+    },
+
     /** Every push that the server has sent to this device, oldest first. */
     getPushes: () => fetchJson<PushMessage[]>(`${getStackUrl('devServer')}/push/${pushToken}`),
 
     async closeApp() {
-      await context.unrouteAll({ behavior: 'ignoreErrors' });
-      await context.close();
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+      await (hasDefaultSettings ? releaseDevice(device) : context.close());
     },
   };
 }

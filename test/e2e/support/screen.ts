@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { source as axeSource } from 'axe-core';
 
 const SCREENSHOT_VIEWPORTS = [
   { width: 390, height: 844 },
@@ -27,8 +27,11 @@ function waitForStableLayout(page: Page) {
 /** Fails on any serious or critical axe violation. */
 async function expectAccessible(page: Page) {
   await waitForStableLayout(page);
-  // Legacy mode skips the extra page that axe opens to merge the results of iframes.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axeSource);
+  const violations = await page.evaluate(async () => {
+    const results = await window.axe.run({ resultTypes: ['violations'] });
+    return results.violations;
+  });
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
