@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../constants/theme';
-import { stageIdPhoto } from '../../controllers/verification/stageIdPhoto';
+import { stagePhoto } from '../../controllers/photos/uploadController';
 import type { IdPhotoKind } from '../../hooks/verification/useIdCheckForm';
 import { showErrorToast } from '../../services/toastService';
 import { AppText } from '../Common/AppText';
@@ -31,7 +31,7 @@ export function IdCamera({ kind, onCaptured, onClose }: IdCameraProps) {
   const capture = useMutation({
     mutationFn: async (camera: CameraView) => {
       const { uri } = await camera.takePictureAsync({ imageType: 'jpg' });
-      return stageIdPhoto(uri);
+      return stagePhoto('id', uri);
     },
     onSuccess: onCaptured,
     onError: showCameraError,

@@ -5,7 +5,12 @@ import { buildMediaKey, parseMediaKey, type MediaKind } from '../../../domain/me
 import { getServices } from '../../services/appServices';
 import { getStorageOwner } from '../../services/memberStorage';
 import { compressPhoto } from '../../services/photos/compressPhoto';
-import { deletePhotoFile, getPhotoFileUri, savePhotoFile } from '../../services/photos/photoFiles';
+import {
+  deletePhotoFile,
+  deleteSourceCopy,
+  getPhotoFileUri,
+  savePhotoFile,
+} from '../../services/photos/photoFiles';
 import { useNetworkStore } from '../../stores/networkStore';
 import { requireUserId } from '../../stores/sessionStore';
 import {
@@ -21,7 +26,8 @@ const uploadsInFlight = new Map<string, Promise<void>>();
 /** Compresses the photo into a local file and returns its media key. It does not upload. */
 export async function stagePhoto(kind: MediaKind, sourceUri: string): Promise<string> {
   const key = buildMediaKey(kind, requireUserId(), randomUUID());
-  await savePhotoFile(key, await compressPhoto(sourceUri));
+  const jpegUri = await compressPhoto(sourceUri).finally(() => deleteSourceCopy(sourceUri));
+  await savePhotoFile(key, jpegUri);
   setUploadStatus(key, 'queued');
   return key;
 }

@@ -1,13 +1,11 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
-// The document directory is used because the system may clear the cache directory at any time.
-const getPhotoDirectory = () => new Directory(Paths.document, 'staged-photos');
-const getPhotoFile = (key: string) =>
-  new File(getPhotoDirectory(), `${key.replaceAll('/', '_')}.jpg`);
+import { parseMediaKey } from '../../../domain/media';
 
 export async function savePhotoFile(key: string, sourceUri: string): Promise<void> {
-  getPhotoDirectory().create({ idempotent: true });
-  await new File(sourceUri).move(getPhotoFile(key));
+  const file = getPhotoFile(key);
+  file.parentDirectory.create({ idempotent: true });
+  await new File(sourceUri).move(file);
 }
 
 export function getPhotoFileUri(key: string): Promise<string> {
@@ -15,7 +13,21 @@ export function getPhotoFileUri(key: string): Promise<string> {
 }
 
 export function deletePhotoFile(key: string): Promise<void> {
-  const file = getPhotoFile(key);
-  if (file.exists) file.delete();
+  deleteIfPresent(getPhotoFile(key));
   return Promise.resolve();
+}
+
+/** Deletes the copy that the picker or the camera left in the cache, which has all its EXIF data. */
+export function deleteSourceCopy(uri: string): void {
+  if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
+}
+
+/** The system may clear the cache directory, but only that one keeps an ID out of iOS backups. */
+function getPhotoFile(key: string): File {
+  const root = parseMediaKey(key)?.kind === 'id' ? Paths.cache : Paths.document;
+  return new File(root, 'staged-photos', `${key.replaceAll('/', '_')}.jpg`);
+}
+
+function deleteIfPresent(file: File): void {
+  if (file.exists) file.delete();
 }

@@ -14,3 +14,7 @@ export async function getPhotoFileUri(key: string): Promise<string> {
 export function deletePhotoFile(key: string): Promise<void> {
   return del(key);
 }
+
+export function deleteSourceCopy(uri: string): void {
+  URL.revokeObjectURL(uri);
+}

@@ -7,6 +7,8 @@ import {
 } from '../../../app/controllers/photos/uploadController';
 import { registerServices } from '../../../app/services/appServices';
 import { wipeMemberStorage } from '../../../app/services/memberStorage';
+import { compressPhoto } from '../../../app/services/photos/compressPhoto';
+import { deleteSourceCopy } from '../../../app/services/photos/photoFiles';
 import { loadMemberStores, unloadMemberStores } from '../../../app/stores/createMemberStore';
 import { useNetworkStore } from '../../../app/stores/networkStore';
 import { useSessionStore } from '../../../app/stores/sessionStore';
@@ -14,11 +16,14 @@ import { getUploadStatus } from '../../../app/stores/uploadStore';
 
 const mockFileKeys = new Set();
 
-jest.mock('../../../app/services/photos/compressPhoto');
+jest.mock('../../../app/services/photos/compressPhoto', () => ({
+  compressPhoto: jest.fn(async () => 'file:///compressed.jpg'),
+}));
 jest.mock('../../../app/services/photos/photoFiles', () => ({
   savePhotoFile: async (key) => mockFileKeys.add(key),
   getPhotoFileUri: async (key) => `file:///${key}`,
   deletePhotoFile: async (key) => mockFileKeys.delete(key),
+  deleteSourceCopy: jest.fn(),
 }));
 
 let media, storedKeys, key;
@@ -157,4 +162,15 @@ describe('discardPhoto', () => {
 
     expect([...storedKeys]).toEqual([key]);
   });
+});
+
+test('staging deletes the source copy', () => {
+  expect(deleteSourceCopy).toHaveBeenLastCalledWith('file:///original.png');
+});
+
+test('a failed compression deletes the source copy too', async () => {
+  compressPhoto.mockRejectedValueOnce(new Error('Out of memory'));
+
+  await expect(stagePhoto('id', 'file:///capture.jpg')).rejects.toThrow('Out of memory');
+  expect(deleteSourceCopy).toHaveBeenLastCalledWith('file:///capture.jpg');
 });
