@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useIncomingLink } from '../../hooks/common/useIncomingLink';
 import { ToastHost } from './ToastHost';
 
 type AppModalProps = {
@@ -24,6 +25,11 @@ export function AppModal({
   children,
 }: AppModalProps) {
   const notifyDismissed = useEffectEvent(() => onDismissed?.());
+
+  // A modal would cover the screen that the link opens.
+  useIncomingLink(() => {
+    if (isVisible) onClose();
+  });
 
   // Modal does not call `onDismiss` on Android.
   useEffect(() => {

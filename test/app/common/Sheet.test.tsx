@@ -5,6 +5,7 @@ import { Platform, ScrollView, TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Sheet } from '../../../app/components/Common/Sheet';
+import { useLinkStore } from '../../../app/stores/linkStore';
 
 const INPUT_HEIGHT = 100;
 
@@ -51,3 +52,12 @@ test.each([
     expect(scrollView.instance.scrollTo.mock.calls.map(([{ y }]) => y)).toEqual(expectedOffsets);
   },
 );
+
+test('an incoming link closes an open sheet', () => {
+  const onClose = jest.fn();
+  render(<Sheet isOpen title="Filters" onClose={onClose} />);
+
+  useLinkStore.setState({ pendingTarget: { kind: 'chat', id: 'ben' } });
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
