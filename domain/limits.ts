@@ -38,6 +38,8 @@ export const MAX_TRIP_LEAD_YEARS = 3;
 export const DECLINE_COOLDOWN_DAYS = 30;
 /** Days until ID images and the content of deleted posts and comments are purged. */
 export const RETENTION_DAYS = 30;
+/** The most days for which an open report delays the erasure of a deleted account. */
+export const REPORT_HOLD_DAYS = 7;
 
 export const PHOTO_MAX_PIXELS = 1600;
 export const PHOTO_MAX_BYTES = 5 * 1024 * 1024;

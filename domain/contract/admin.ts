@@ -47,6 +47,8 @@ export interface ReportEvidence {
   displayName: string;
   text: string;
   imageKeys: string[];
+  /** The post that a reported message shares. It is not copied, as it may have another author. */
+  sharedPostId: string | null;
   /** The note of the reported member's connection request to the reporter, or empty. */
   requestNote: string;
 }

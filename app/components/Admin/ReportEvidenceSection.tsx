@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ReportView } from '../../../domain/contract/admin';
 import { AppText } from '../Common/AppText';
 import { Chip } from '../Common/Chip';
+import { SharedPostCard } from '../Wall/SharedPostCard';
 import { EvidencePhotos } from './EvidencePhotos';
 import { Quote } from './Quote';
 
@@ -18,6 +19,7 @@ export function ReportEvidenceSection({ report }: ReportEvidenceSectionProps) {
       <Quote label={t(`admin.reports.evidence.${targetType}`)} text={evidence.text}>
         {evidence.text === '' && <AppText color="hint">{t('admin.reports.noText')}</AppText>}
         <EvidencePhotos mediaKeys={evidence.imageKeys} />
+        {!!evidence.sharedPostId && <SharedPostCard postId={evidence.sharedPostId} />}
         {contentState !== 'unchanged' && (
           <Chip
             label={t(`admin.reports.contentStates.${contentState}`)}

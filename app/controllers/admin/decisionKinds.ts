@@ -18,6 +18,7 @@ export const DECISION_KINDS = {
   removeContent: { tone: 'warning', noteKind: 'internal' },
   removeProfileContent: { tone: 'warning', noteKind: 'internal' },
   suspendMember: { tone: 'danger', noteKind: 'internal' },
+  suspendDeletedMember: { tone: 'danger', noteKind: 'internal' },
   restoreMember: { tone: 'success', noteKind: 'internal' },
   answerFeedback: { tone: 'brand', noteKind: 'answer' },
   closeFeedback: { tone: 'neutral', noteKind: 'internal' },
@@ -30,5 +31,6 @@ export const VISIBILITY_DECISIONS: DecisionKind[] = [
   'removeContent',
   'removeProfileContent',
   'suspendMember',
+  'suspendDeletedMember',
   'restoreMember',
 ];

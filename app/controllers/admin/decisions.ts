@@ -54,7 +54,7 @@ export function listReportDecisions(report: ReportView): Decision[] {
   });
 
   const dismissal = createDecision('dismissReport', 'dismiss');
-  if (!member) return [dismissal];
+  if (!member) return [dismissal, createDecision('suspendDeletedMember', 'suspendMember')];
   const removal = createDecision(getRemovalKind(report), 'removeContent');
   if (member.status === 'suspended') return [dismissal, removal];
   return [dismissal, removal, createDecision('suspendMember', 'suspendMember')];

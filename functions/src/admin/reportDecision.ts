@@ -4,11 +4,13 @@ import type { ParsedInput } from '../../../domain/contract';
 import { OperationError } from '../../../domain/errors';
 import { RETENTION_DAYS } from '../../../domain/limits';
 import { isContentLive } from '../../../domain/reports';
+import { findAccountByEmail } from '../accounts/findAccount';
+import { recordMailboxSuspension } from '../accounts/mailboxes';
 import { syncPairsOfMember } from '../connections/syncPairsOfMember';
 import type { MemberContext } from '../core/context';
 import { readDocument } from '../core/firestore';
 import { addDaysToTimestamp } from '../core/time';
-import { requireUser } from '../members/updateUser';
+import { getUsers } from '../members/collections';
 import { getReports, type ReportDocument, type StoredReportTarget } from '../safety/collections';
 import { readContentState } from '../safety/reportedContent';
 import type { Decision, DecisionEffects } from './auditedHandler';
@@ -69,12 +71,21 @@ async function planRemoval(
   };
 }
 
+/** If the author deleted the account, it suspends the one that they rejoin or have rejoined with. */
 async function planAuthorSuspension(
   context: MemberContext,
   transaction: Transaction,
   report: ReportDocument,
 ): Promise<Outcome> {
-  const user = await requireUser(context, transaction, report.reportedId);
+  const author = await readDocument(getUsers(context.db).doc(report.reportedId), transaction);
+  if (!author) throw new OperationError('notAvailable');
+  const user = await findAccountByEmail(context, author.email, transaction);
+  if (!user) {
+    return {
+      auditEntry: { action: 'suspendMember', targetType: 'user', targetId: author.id },
+      apply: () => recordMailboxSuspension(context, transaction, author.email, true),
+    };
+  }
   if (user.status === 'suspended') {
     // A retry of the suspension takes this branch, and must still complete the pair updates.
     const reconcile = () => syncPairsOfMember(context, user.id);

@@ -1,3 +1,4 @@
+import { REPORT_HOLD_DAYS } from '../../../domain/limits';
 import type { UserDocument } from '../../../domain/model/user';
 import { eraseAccountRecords } from '../accounts/eraseAccountRecords';
 import { getSuspensions } from '../admin/collections';
@@ -5,12 +6,14 @@ import { eraseChatData } from '../chat/eraseChatData';
 import { eraseConnectionData } from '../connections/eraseConnectionData';
 import type { ServerContext } from '../core/context';
 import { getDailyUsage } from '../core/dailyQuota';
+import { countDocuments } from '../core/firestore';
 import { getMediaRemovals } from '../core/media';
 import { processAll } from '../core/processAll';
 import { deleteDocuments, iterateDocuments, updateDocuments } from '../core/queryBatches';
+import { addDaysToTimestamp } from '../core/time';
 import { getUsers } from '../members/collections';
 import { getNotificationSettings } from '../push/collections';
-import { getReports } from '../safety/collections';
+import { getReports, queryOpenReports } from '../safety/collections';
 import { disconnectAccount } from '../safety/deleteAccount';
 import { ignoreMissingAuthRecord } from '../signIn/authRecords';
 import { eraseTripData } from '../trips/eraseTripData';
@@ -19,7 +22,17 @@ import { getMediaErasures } from './removeMedia';
 
 export function eraseDeletedAccounts(server: ServerContext): Promise<void> {
   const deletedUsers = getUsers(server.db).where('status', '==', 'deleted');
-  return processAll(iterateDocuments(deletedUsers), (user) => eraseAccount(server, user.data()));
+  return processAll(iterateDocuments(deletedUsers), async (snapshot) => {
+    const user = snapshot.data();
+    if (!(await isHeldForReport(server, user))) await eraseAccount(server, user);
+  });
+}
+
+/** Erasure deletes the reports on a user, which would let them avoid a suspension and rejoin. */
+async function isHeldForReport({ db, now }: ServerContext, user: UserDocument): Promise<boolean> {
+  const holdCutoff = addDaysToTimestamp(now, -REPORT_HOLD_DAYS);
+  if (!user.deletedAt || user.deletedAt.toMillis() <= holdCutoff.toMillis()) return false;
+  return (await countDocuments(queryOpenReports(db).where('reportedId', '==', user.id))) > 0;
 }
 
 /** Every step is idempotent and the user document goes last, so the next run resumes a failure. */

@@ -12,6 +12,7 @@ const EMPTY_EVIDENCE: ReportEvidence = {
   displayName: '',
   text: '',
   imageKeys: [],
+  sharedPostId: null,
   requestNote: '',
 };
 

@@ -4,13 +4,12 @@ import type { ParsedInput } from '../../../domain/contract';
 import type { ReportTarget } from '../../../domain/contract/safety';
 import { OperationError } from '../../../domain/errors';
 import { buildPairId } from '../../../domain/pairs';
-import { getConnections } from '../connections/collections';
 import type { MemberContext } from '../core/context';
 import { requireDailyQuota } from '../core/dailyQuota';
 import { readDocument } from '../core/firestore';
 import { getUsers } from '../members/collections';
 import { getReports, type ReportDocument, type StoredReportTarget } from './collections';
-import { findReportedContent } from './reportedContent';
+import { findReportedContent, readRequestNote } from './reportedContent';
 
 /**
  * Blocks do not apply, so nobody escapes a report by blocking the reporter. A report on a missing
@@ -64,23 +63,18 @@ async function copyEvidence(
   if (!content && target.type === 'message') throw new OperationError('notAvailable');
   if (!content) return null;
 
-  const { authorId, text, imageKeys } = content;
+  const { authorId, text, imageKeys, sharedPostId = null } = content;
   if (authorId === context.caller.id) throw new OperationError('invalidInput', { field: 'target' });
   const author = await readDocument(getUsers(context.db).doc(authorId), transaction);
   if (!author?.profile || author.status === 'deleted') return null;
 
   const { displayName } = author.profile;
   const requestNote =
-    target.type === 'user' ? await readRequestNote(context, transaction, authorId) : '';
-  return { reportedId: authorId, evidence: { displayName, text, imageKeys, requestNote } };
-}
-
-async function readRequestNote(
-  { db, caller }: MemberContext,
-  transaction: Transaction,
-  requesterId: string,
-): Promise<string> {
-  const reference = getConnections(db).doc(buildPairId(caller.id, requesterId));
-  const connection = await readDocument(reference, transaction);
-  return connection?.requesterId === requesterId ? connection.note : '';
+    target.type === 'user'
+      ? await readRequestNote(context, transaction, authorId, context.caller.id)
+      : '';
+  return {
+    reportedId: authorId,
+    evidence: { displayName, text, imageKeys, sharedPostId, requestNote },
+  };
 }

@@ -4,7 +4,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { getMessageKind } from '../../../domain/chat';
 import type { ContentState } from '../../../domain/contract/admin';
+import { buildPairId } from '../../../domain/pairs';
 import { getMessages } from '../chat/collections';
+import { getConnections } from '../connections/collections';
 import type { ServerContext } from '../core/context';
 import { readDocument } from '../core/firestore';
 import { getUsers } from '../members/collections';
@@ -16,6 +18,7 @@ interface ReportedContent {
   authorId: string;
   text: string;
   imageKeys: string[];
+  sharedPostId?: string | null;
   removedBy: Remover | null;
 }
 
@@ -42,10 +45,11 @@ export async function findReportedContent(
       const reference = getMessages(server.db, target.conversationId).doc(target.messageId);
       const message = await readDocument(reference, transaction);
       if (!message) return undefined;
-      const { senderId, body, imageKey } = message;
+      const { senderId, body, imageKey, postId } = message;
       // Members cannot delete a message, so an empty one was removed by an admin.
       const removedBy = getMessageKind(message) === 'erased' ? 'admin' : null;
-      return { authorId: senderId, text: body, imageKeys: imageKey ? [imageKey] : [], removedBy };
+      const imageKeys = imageKey ? [imageKey] : [];
+      return { authorId: senderId, text: body, imageKeys, sharedPostId: postId, removedBy };
     }
   }
 }
@@ -62,4 +66,16 @@ export async function readContentState(
   const isUnchanged =
     content.text === evidence.text && isDeepStrictEqual(content.imageKeys, evidence.imageKeys);
   return isUnchanged ? 'unchanged' : 'changed';
+}
+
+/** Returns an empty string unless the pair's latest request came from `requesterId`. */
+export async function readRequestNote(
+  { db }: ServerContext,
+  transaction: Transaction,
+  requesterId: string,
+  addresseeId: string,
+): Promise<string> {
+  const reference = getConnections(db).doc(buildPairId(requesterId, addresseeId));
+  const connection = await readDocument(reference, transaction);
+  return connection?.requesterId === requesterId ? connection.note : '';
 }

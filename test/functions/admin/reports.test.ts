@@ -1,6 +1,8 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
-import { connectMembers, readConversation } from '../connections/support';
+import { findOrCreateAccount } from '../../../functions/src/accounts/findOrCreateAccount';
+import { runDailyJob } from '../../../functions/src/jobs/runDailyJob';
+import { connectMembers, readConversation, sendAction } from '../connections/support';
 import { expectRefusal } from '../support/expectRefusal';
 import {
   createComment,
@@ -107,6 +109,15 @@ test('removing profile content keeps a photo that was added after the report', a
   });
 });
 
+test('removing profile content empties the reported request note', async () => {
+  await sendAction(author, 'request', reporter, 'Are you single?');
+
+  await resolveReport(admin, await reportMember(reporter, author), 'removeContent');
+
+  const requests = await listItems(reporter, 'listConnections', { list: 'incoming' });
+  expect(requests).toMatchObject([{ note: '' }]);
+});
+
 test('removing content that is already gone is logged as upholding the report', async () => {
   const post = await createPost(author);
   const reportId = await createReport(reporter, post);
@@ -133,12 +144,56 @@ test('a second suspension keeps the status to restore', async () => {
   expect((await readUser(server, author)).status).toBe('approved');
 });
 
-test('a report on an account that was deleted since can be dismissed', async () => {
-  const reportId = await reportMember(reporter, author);
-  await author.call('deleteAccount', {});
-  expect(await listReports()).toMatchObject([{ reportedMember: null }]);
+describe('after the author deletes their account', () => {
+  let reportId;
 
-  await resolveReport(admin, reportId, 'dismiss');
+  const rejoinAuthor = () => findOrCreateAccount(server, author.user.email);
 
-  expect(await listReports()).toEqual([]);
+  beforeEach(async () => {
+    reportId = await reportMember(reporter, author);
+    await author.call('deleteAccount', {});
+  });
+
+  test('the report can be dismissed', async () => {
+    await resolveReport(admin, reportId, 'dismiss');
+
+    expect(await listReports()).toEqual([]);
+  });
+
+  test.each([
+    { days: 6, expectedReports: [{ reportedMember: null }] },
+    { days: 7, expectedReports: [] },
+  ])(
+    'the daily job leaves $expectedReports after $days days',
+    async ({ days, expectedReports }) => {
+      advanceTime(server, { days });
+
+      await runDailyJob(server);
+
+      expect(await listReports()).toMatchObject(expectedReports);
+    },
+  );
+
+  test('a decided report does not delay the erasure', async () => {
+    await resolveReport(admin, reportId, 'dismiss');
+
+    await runDailyJob(server);
+
+    expect(await readUser(server, author)).toBeUndefined();
+  });
+
+  test('a suspension applies when they rejoin after the erasure', async () => {
+    await resolveReport(admin, reportId, 'suspendMember');
+    await runDailyJob(server);
+
+    expect((await rejoinAuthor()).status).toBe('suspended');
+  });
+
+  test('a suspension applies to the account that they have rejoined with', async () => {
+    const newAccount = await rejoinAuthor();
+
+    await resolveReport(admin, reportId, 'suspendMember');
+
+    expect((await readUser(server, newAccount)).status).toBe('suspended');
+  });
 });

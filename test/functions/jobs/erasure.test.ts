@@ -1,12 +1,13 @@
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 
+import { REPORT_HOLD_DAYS } from '../../../domain/limits';
 import { findOrCreateAccount } from '../../../functions/src/accounts/findOrCreateAccount';
 import { runDailyJob } from '../../../functions/src/jobs/runDailyJob';
 import { readConversation } from '../connections/support';
 import { createActiveMember } from '../support/activeMember';
 import { findInDatabase } from '../support/findInDatabase';
 import { createModerationFixture, listItems } from '../support/moderation';
-import { createMember, readUser, storeMedia } from '../support/testServer';
+import { advanceTime, createMember, readUser, storeMedia } from '../support/testServer';
 
 /** Runs the job with a database that fails from its `failureIndex`th transaction on. */
 async function runInterruptedJob(server, failureIndex) {
@@ -31,6 +32,7 @@ describe('after an erasure that was interrupted and run again', () => {
     friendPoints = await friend.call('getPointTotals', {});
     friendPhotoKey = storeMedia(server, 'chat', friend.id);
     await member.call('deleteAccount', {});
+    advanceTime(server, { days: REPORT_HOLD_DAYS });
     expect(await findInDatabase(server, /orphaned comment/)).toHaveLength(1);
 
     for (const failureIndex of [0, 5, 8]) await runInterruptedJob(server, failureIndex);

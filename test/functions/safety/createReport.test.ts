@@ -64,6 +64,7 @@ test('a report on a member copies their name, bio and request note', async () =>
     displayName: 'Mia',
     text: author.user.profile.bio,
     imageKeys: [],
+    sharedPostId: null,
     requestNote: 'Are you single?',
   });
 });
@@ -86,6 +87,15 @@ test('admins see a reported message and nothing else of the conversation', async
   const reports = await listReports();
   expect(reports).toMatchObject([{ evidence: { text: 'A threat' } }]);
   expect(JSON.stringify(reports)).not.toContain('A private matter');
+});
+
+test('a reported message names the post that it shares', async () => {
+  await connectMembers(author, reporter);
+  const message = await createMessage(server, author, reporter, { body: '', postId: 'post-1' });
+
+  await createReport(reporter, message);
+
+  expect(await listReports()).toMatchObject([{ evidence: { sharedPostId: 'post-1' } }]);
 });
 
 test('only the recipient can report a message', async () => {
