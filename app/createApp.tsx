@@ -9,6 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppColumn } from './components/Common/AppColumn';
 import { ErrorBoundary } from './components/Common/ErrorBoundary';
 import { ToastHost } from './components/Common/ToastHost';
+import { startTokenReleaseRetries } from './controllers/push/pushController';
 import { startLinkTracking } from './controllers/session/linkController';
 import { startNetworkMonitor } from './controllers/session/networkController';
 import { startSessionTracking } from './controllers/session/sessionController';
@@ -21,6 +22,7 @@ export function createApp(services: AppServices): ComponentType {
   registerServices(services);
   startNetworkMonitor();
   startSessionTracking();
+  startTokenReleaseRetries();
   void startLinkTracking();
 
   return function App() {

@@ -3,7 +3,7 @@ import { FunctionsError, httpsCallable } from 'firebase/functions';
 
 import {
   adminContract,
-  signInContract,
+  publicContract,
   type Input,
   type OperationName,
   type Output,
@@ -47,7 +47,7 @@ export async function callOperation<Name extends OperationName>(
 }
 
 function buildRequest(operation: OperationName, input: unknown) {
-  if (operation in signInContract) return { functionName: operation, payload: input };
+  if (operation in publicContract) return { functionName: operation, payload: input };
   const functionName = operation in adminContract ? 'admin' : 'member';
   return { functionName, payload: { operation, input } };
 }

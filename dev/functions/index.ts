@@ -8,5 +8,13 @@ function readStackConfig(): StackConfig {
   return JSON.parse(serializedConfig) as StackConfig;
 }
 
-export const { requestCode, verifyCode, member, admin, onMessageCreated, dailyJob, link } =
-  createFunctions({ createDependencies: () => createDevDependencies(readStackConfig()) });
+export const {
+  requestCode,
+  verifyCode,
+  unregisterDevice,
+  member,
+  admin,
+  onMessageCreated,
+  dailyJob,
+  link,
+} = createFunctions({ createDependencies: () => createDevDependencies(readStackConfig()) });

@@ -26,11 +26,6 @@ export const MEMBER_WRITE_SAMPLES = {
   updateConnection: ({ other }) => ({ memberId: other.id, action: 'request', note: 'Coffee?' }),
   setBlocked: ({ other }) => ({ memberId: other.id, blocked: true }),
   registerDevice: () => ({ token: randomUUID(), platform: 'ios' }),
-  unregisterDevice: async ({ caller }) => {
-    const token = randomUUID();
-    await caller.call('registerDevice', { token, platform: 'ios' });
-    return { token };
-  },
 
   createPost: ({ caller }) => buildSamplePost(caller),
   editPost: async ({ caller }) => ({ ...buildSamplePost(caller), ...(await addPost(caller)) }),

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { TEXT_LIMITS } from '../limits';
-import { DEVICE_PLATFORMS } from '../push';
 import { createTextSchema, idSchema, makeOptional, pageRequestSchema } from '../schemas/fields';
 import type { OverlapSummary } from './discover';
 import { declareOutput, type Contract } from './operation';
@@ -31,8 +30,6 @@ export interface BlockedMemberView {
 
 export const requestFieldsSchema = z.object({ note: createTextSchema(TEXT_LIMITS.requestNote) });
 
-const deviceTokenSchema = z.string().regex(/^[\x21-\x7e]{1,1024}$/);
-
 export const connectionsContract = {
   updateConnection: {
     input: z.object({
@@ -53,15 +50,5 @@ export const connectionsContract = {
   listBlockedMembers: {
     input: pageRequestSchema,
     output: declareOutput<Page<BlockedMemberView>>(),
-  },
-  registerDevice: {
-    input: z.object({ token: deviceTokenSchema, platform: z.enum(DEVICE_PLATFORMS) }),
-    output: declareOutput(),
-    allowsUnapproved: true,
-  },
-  unregisterDevice: {
-    input: z.object({ token: deviceTokenSchema }),
-    output: declareOutput(),
-    allowsUnapproved: true,
   },
 } satisfies Contract;

@@ -2,6 +2,7 @@ import { accountsContract } from './accounts';
 import { adminContract } from './admin';
 import { chatContract } from './chat';
 import { connectionsContract } from './connections';
+import { deviceRegistrationContract, deviceReleaseContract } from './devices';
 import { discoverContract } from './discover';
 import type { InputOf, OutputOf, ParsedInputOf } from './operation';
 import { pointsContract } from './points';
@@ -10,20 +11,24 @@ import { signInContract } from './signIn';
 import { tripsContract } from './trips';
 import { wallContract } from './wall';
 
-export { adminContract, signInContract };
+export { adminContract };
+
+/** These need no sign-in, and each is a callable of its own. */
+export const publicContract = { ...signInContract, ...deviceReleaseContract };
 
 export const memberContract = {
   ...accountsContract,
   ...tripsContract,
   ...discoverContract,
   ...connectionsContract,
+  ...deviceRegistrationContract,
   ...chatContract,
   ...wallContract,
   ...pointsContract,
   ...safetyContract,
 };
 
-type Operations = typeof signInContract & typeof memberContract & typeof adminContract;
+type Operations = typeof publicContract & typeof memberContract & typeof adminContract;
 
 export type MemberOperationName = keyof typeof memberContract;
 export type AdminOperationName = keyof typeof adminContract;

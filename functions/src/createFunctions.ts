@@ -6,7 +6,7 @@ import { HttpsError, onCall, onRequest, type CallableRequest } from 'firebase-fu
 import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { signInContract } from '../../domain/contract';
+import { publicContract } from '../../domain/contract';
 import { ERROR_CODES, OperationError } from '../../domain/errors';
 import { parseInput } from './api/parseInput';
 import { routeAdminRequest, routeMemberRequest } from './api/router';
@@ -14,6 +14,7 @@ import { handleMessageCreated } from './chat/handleMessageCreated';
 import type { ServerContext, ServerDependencies } from './core/context';
 import { runDailyJob } from './jobs/runDailyJob';
 import { handleLinkRequest } from './links/handleLinkRequest';
+import { unregisterDevice } from './push/devices';
 import { requestCode } from './signIn/requestCode';
 import { verifyCode } from './signIn/verifyCode';
 
@@ -47,11 +48,14 @@ export function createFunctions({ secrets = [], createDependencies }: FunctionsO
 
   return {
     requestCode: createCallable((server, request) => {
-      const input = parseInput(signInContract.requestCode.input, request.data);
+      const input = parseInput(publicContract.requestCode.input, request.data);
       return requestCode(server, input, getClientIpAddress(request));
     }),
     verifyCode: createCallable((server, { data }) =>
-      verifyCode(server, parseInput(signInContract.verifyCode.input, data)),
+      verifyCode(server, parseInput(publicContract.verifyCode.input, data)),
+    ),
+    unregisterDevice: createCallable((server, { data }) =>
+      unregisterDevice(server, parseInput(publicContract.unregisterDevice.input, data)),
     ),
     member: createCallable((server, { auth, data }) =>
       routeMemberRequest(server, auth?.token, data),

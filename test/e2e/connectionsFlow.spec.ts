@@ -82,13 +82,19 @@ test('a note is sent with the request once it fits the limit', async ({ server, 
   await expect.poll(() => listIncoming(ben)).toMatchObject([{ note: 'Coffee on Friday?' }]);
 });
 
-test('signing out unregisters the device token', async ({ server, openAppAs }) => {
+test('signing out offline unregisters the device token on reconnect', async ({
+  server,
+  openAppAs,
+}) => {
   const [ana] = await createNamedMembers(server, 'Ana');
-  const { page } = await openAppAs(ana.id, '/settings');
+  const { page, goOffline, goOnline } = await openAppAs(ana.id, '/settings');
   await waitForDeviceRegistration(server, ana);
-
+  await goOffline();
   await page.getByRole('button', { name: /^Sign out/ }).click();
   await getButton(getSheet(page), 'Sign out').click();
+  await expect(page).toHaveURL('/welcome');
+
+  await goOnline();
 
   await expect.poll(() => readDevicesOfMember(server, ana.id)).toEqual([]);
 });

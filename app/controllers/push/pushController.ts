@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState, Platform } from 'react-native';
 
 import type { Device, PushMessage } from '../../../domain/push';
@@ -7,7 +8,7 @@ import { useAccountStore } from '../../stores/accountStore';
 import { usePushStore } from '../../stores/pushStore';
 import { onReconnect } from '../session/networkController';
 
-const RELEASE_TIMEOUT_MS = 5000;
+const UNRELEASED_TOKEN_KEY = 'unreleasedPushToken';
 const PLATFORM = Platform.select<Device['platform']>({
   ios: 'ios',
   android: 'android',
@@ -63,16 +64,19 @@ export function suppressPushes(path: string): () => void {
   };
 }
 
-/** Awaited before sign-out, so it never rejects and waits at most `RELEASE_TIMEOUT_MS`. */
-export function releaseDeviceToken(): Promise<void> {
+/** Resolves once the token is stored for release. Sign-out does not wait for the server. */
+export async function releaseDeviceToken(): Promise<void> {
   isSessionActive = false;
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, RELEASE_TIMEOUT_MS);
-    void enqueueTokenTask(unregisterDevice).then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
+  const { deviceToken } = usePushStore.getState();
+  if (!deviceToken) return;
+  await AsyncStorage.setItem(UNRELEASED_TOKEN_KEY, deviceToken).catch(console.warn);
+  enqueueTokenTask(sendPendingRelease);
+}
+
+/** Retries a failed release now and on each reconnect, also while signed out. Call it once. */
+export function startTokenReleaseRetries(): void {
+  enqueueTokenTask(sendPendingRelease);
+  onReconnect(() => enqueueTokenTask(sendPendingRelease));
 }
 
 function showPush(message: PushMessage): void {
@@ -82,18 +86,19 @@ function showPush(message: PushMessage): void {
 
 /** A failure is only logged, because the next reconnect or foreground tries again. */
 function syncDeviceToken(): void {
-  void enqueueTokenTask(registerDevice);
+  enqueueTokenTask(registerDevice);
 }
 
 /** Runs tasks one at a time, so that a slow registration cannot undo a sign-out's release. */
-function enqueueTokenTask(task: () => Promise<void>): Promise<void> {
+function enqueueTokenTask(task: () => Promise<void>): void {
   lastTokenTask = lastTokenTask.then(task).catch(console.warn);
-  return lastTokenTask;
 }
 
 async function registerDevice(): Promise<void> {
   const { push, notifier } = getServices();
   if (!push || (await notifier.getPermission()) !== 'granted') return;
+  // A release that was sent later would undo this registration.
+  await sendPendingRelease();
   const token = await push.register();
   if (!isSessionActive) return;
 
@@ -102,7 +107,9 @@ async function registerDevice(): Promise<void> {
   await callOperation('registerDevice', { token, platform: PLATFORM });
 }
 
-async function unregisterDevice(): Promise<void> {
-  const { deviceToken } = usePushStore.getState();
-  if (deviceToken) await callOperation('unregisterDevice', { token: deviceToken });
+async function sendPendingRelease(): Promise<void> {
+  const token = await AsyncStorage.getItem(UNRELEASED_TOKEN_KEY);
+  if (!token) return;
+  await callOperation('unregisterDevice', { token });
+  await AsyncStorage.removeItem(UNRELEASED_TOKEN_KEY);
 }

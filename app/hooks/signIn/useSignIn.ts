@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { signInContract, type Input } from '../../../domain/contract';
+import { publicContract, type Input } from '../../../domain/contract';
 import { hasErrorReason } from '../../../domain/errors';
 import { signInWithToken } from '../../controllers/session/sessionController';
 import { callOperation } from '../../services/apiService';
@@ -24,7 +24,7 @@ export function useSignIn() {
   const invitationCode = useLinkStore((state) => state.referralCode);
   const referral = typedReferral ?? invitationCode ?? '';
   const emailForm = useForm({
-    resolver: zodResolver(signInContract.requestCode.input),
+    resolver: zodResolver(publicContract.requestCode.input),
     defaultValues: { email: '' },
   });
 

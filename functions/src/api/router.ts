@@ -12,6 +12,7 @@ import type { Handlers } from '../core/handlers';
 import { discoverHandlers } from '../matching/handlers';
 import { isApprovedMember, readViewer } from '../members/visibility';
 import { pointsHandlers } from '../points/handlers';
+import { registerDevice } from '../push/devices';
 import { safetyHandlers } from '../safety/handlers';
 import { tripsHandlers } from '../trips/handlers';
 import { wallHandlers } from '../wall/handlers';
@@ -36,6 +37,7 @@ const memberHandlers: Handlers<typeof memberContract> = {
   ...wallHandlers,
   ...pointsHandlers,
   ...safetyHandlers,
+  registerDevice,
 };
 
 export async function routeMemberRequest(

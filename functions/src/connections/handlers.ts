@@ -1,6 +1,5 @@
 import type { connectionsContract } from '../../../domain/contract/connections';
 import type { Handlers } from '../core/handlers';
-import { registerDevice, unregisterDevice } from '../push/devices';
 import { listBlockedMembers } from './listBlockedMembers';
 import { listConnections } from './listConnections';
 import { setBlocked } from './setBlocked';
@@ -11,6 +10,4 @@ export const connectionsHandlers: Handlers<typeof connectionsContract> = {
   listConnections,
   setBlocked,
   listBlockedMembers,
-  registerDevice,
-  unregisterDevice,
 };

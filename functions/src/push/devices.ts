@@ -5,7 +5,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { ParsedInput } from '../../../domain/contract';
 import type { Device } from '../../../domain/push';
 import type { AccountContext, ServerContext } from '../core/context';
-import { readDocument, readQuery } from '../core/firestore';
+import { readQuery } from '../core/firestore';
 import { getDeviceTokens } from './collections';
 
 /** An uninstalled app never unregisters, so only the most recently registered tokens are kept. */
@@ -25,14 +25,10 @@ export async function registerDevice(
 }
 
 export async function unregisterDevice(
-  { db, caller }: AccountContext,
+  { db }: ServerContext,
   { token }: ParsedInput<'unregisterDevice'>,
 ): Promise<void> {
-  const reference = getDeviceReference(db, token);
-  await db.runTransaction(async (transaction) => {
-    const device = await readDocument(reference, transaction);
-    if (device?.userId === caller.id) transaction.delete(reference);
-  });
+  await getDeviceReference(db, token).delete();
 }
 
 export function readDevicesOfMember({ db }: ServerContext, userId: string) {

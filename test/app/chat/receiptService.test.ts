@@ -3,6 +3,7 @@ import { getDocFromServer, setDoc } from 'firebase/firestore';
 import { writeSeenMark } from '../../../app/services/chat/receiptService';
 
 jest.mock('firebase/firestore', () => ({
+  collection: jest.fn(),
   doc: jest.fn(),
   getDocFromServer: jest.fn(),
   serverTimestamp: jest.fn(),

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { prepareSampleCall, SAMPLES } from '../../../dev/samples';
-import { signInContract } from '../../../domain/contract';
+import { publicContract } from '../../../domain/contract';
 import { OperationError } from '../../../domain/errors';
 import { parseInput } from '../../../functions/src/api/parseInput';
 import { dumpDatabase } from '../support/dumpDatabase';
@@ -37,9 +37,10 @@ describe.each(Object.keys(SAMPLES))('%s', (name) => {
 test.each([
   ['requestCode', { email: 'mia@example.test' }],
   ['verifyCode', { email: 'mia@example.test', code: '123456', referral: null, attemptId: 'a' }],
+  ['unregisterDevice', { token: 'token' }],
 ])('%s refuses malformed input before its handler runs', (name, validInput) => {
   for (const input of listMalformedInputs(validInput)) {
-    expect(() => parseInput(signInContract[name].input, input)).toThrow(OperationError);
+    expect(() => parseInput(publicContract[name].input, input)).toThrow(OperationError);
   }
 });
 

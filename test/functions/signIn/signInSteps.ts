@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createActor } from '../../../dev/seed/actors';
-import { signInContract } from '../../../domain/contract';
+import { publicContract } from '../../../domain/contract';
 import { parseInput } from '../../../functions/src/api/parseInput';
 import { requestCode } from '../../../functions/src/signIn/requestCode';
 import { verifyCode } from '../../../functions/src/signIn/verifyCode';
@@ -12,12 +12,12 @@ export function createEmail() {
 
 /** Requests a code and returns it from the mail that was sent. */
 export async function requestMailedCode(server, email, ipAddress: string = randomUUID()) {
-  await requestCode(server, parseInput(signInContract.requestCode.input, { email }), ipAddress);
+  await requestCode(server, parseInput(publicContract.requestCode.input, { email }), ipAddress);
   return server.sentMails.at(-1).body.match(/\d{6}/)[0];
 }
 
 export async function submitCode(server, input) {
-  return verifyCode(server, parseInput(signInContract.verifyCode.input, input));
+  return verifyCode(server, parseInput(publicContract.verifyCode.input, input));
 }
 
 export function toWrongCode(code) {
