@@ -3,11 +3,23 @@ import { assertEmulatorPrerequisites, findChromium } from './stack/prerequisites
 import { runCommand } from './stack/runCommand';
 import { ScriptError } from './stack/ScriptError';
 
+/** Longest first. `build:web` fills Metro's cache, so that the browser tests need not wait for it. */
+const PARALLEL_STEPS = [
+  'test:app',
+  'test:server',
+  'build:web',
+  'lint',
+  'typecheck',
+  'test:domain',
+  'format:check',
+  'knip',
+];
+
 const failedSteps: string[] = [];
 
-/** Runs npm scripts one after another, and prints each one's output when it ends. */
-async function runSteps(steps: string[]): Promise<void> {
-  for (const step of steps) {
+/** Takes npm scripts from `queue` until it is empty, and prints each one's output when it ends. */
+async function runSteps(queue: string[]): Promise<void> {
+  for (let step = queue.shift(); step; step = queue.shift()) {
     console.log(`Running ${step}...`);
     console.time(step);
     try {
@@ -25,11 +37,9 @@ runScript(async () => {
   assertEmulatorPrerequisites();
   findChromium();
 
-  // On two cores every step but the browser tests uses one, so two sequences run side by side.
-  await Promise.all([
-    runSteps(['format:check', 'lint', 'test:app']),
-    runSteps(['typecheck', 'knip', 'test:domain', 'test:server']),
-  ]);
+  // Each of these steps keeps about one core busy. The browser tests use all cores.
+  const queue = [...PARALLEL_STEPS];
+  await Promise.all([runSteps(queue), runSteps(queue)]);
   await runSteps(['test:e2e']);
 
   if (failedSteps.length > 0) throw new ScriptError(`Failed: ${failedSteps.join(', ')}`);

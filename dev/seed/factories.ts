@@ -57,6 +57,6 @@ export async function createMember(
   };
   const user = await patchUser(server, account.id, { ...approval, ...changes });
   await server.auth.createUser({ uid: user.id });
-  await server.auth.setCustomUserClaims(user.id, { role: user.role });
+  if (user.role === 'admin') await server.auth.setCustomUserClaims(user.id, { role: user.role });
   return { ...createActor(server, user.id, user.role), user };
 }

@@ -15,20 +15,25 @@ interface EmulatorOptions {
   ports: Ports;
   /** The interface that Auth, Firestore and Functions bind. Defaults to loopback. */
   bindHost?: string;
-  /** Also runs the bundle in `dev/functions/lib`, which must be built first. */
-  withFunctions?: boolean;
+  /** Also loads the rules and runs the bundle in `dev/functions/lib`, which must be built first. */
+  servesApp?: boolean;
   /** Data is imported from here at start and exported here on stop. Omit to keep it in memory. */
   exportDirectory?: string;
-  /** The heap limit of the Firestore emulator's JVM. Defaults to 1024. */
-  heapMegabytes?: number;
+  /** Flags for the Firestore emulator's JVM. */
+  jvmOptions?: string;
   env?: Record<string, string>;
   onOutput?: (line: string) => void;
 }
 
+/** The first JIT tier and the serial collector use the least CPU time in a run of minutes. */
+const DEFAULT_JVM_OPTIONS = '-Xmx1g -XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 // The CLI reads ports only from a config file, so each stack gets a generated one.
-function createConfig(configDirectory: string, ports: Ports, bindHost: string) {
+function createConfig(configDirectory: string, options: EmulatorOptions) {
+  const { ports, bindHost = LOOPBACK_HOST, servesApp } = options;
   return {
-    firestore: { rules: resolveFromRoot('firestore.rules') },
+    // The emulator compiles these anew for each project, and server tests create hundreds.
+    firestore: servesApp ? { rules: resolveFromRoot('firestore.rules') } : {},
     functions: { source: path.relative(configDirectory, resolveFromRoot('dev/functions')) },
     emulators: {
       auth: { host: bindHost, port: ports.auth },
@@ -53,12 +58,12 @@ function getPersistenceArgs(exportDirectory: string | undefined): string[] {
 
 /** Starts the Firebase emulators and points this process's firebase-admin at them. */
 export async function startEmulators(options: EmulatorOptions): Promise<void> {
-  const { ports, bindHost = LOOPBACK_HOST, heapMegabytes = 1024 } = options;
+  const { ports, jvmOptions = DEFAULT_JVM_OPTIONS } = options;
   assertEmulatorPrerequisites();
   await assertPortsFree({ auth: ports.auth, firestore: ports.firestore, hub: ports.hub });
 
   const runtimeDirectory = await createTemporaryDirectory();
-  const config = createConfig(runtimeDirectory, ports, bindHost);
+  const config = createConfig(runtimeDirectory, options);
   await writeFile(path.join(runtimeDirectory, 'firebase.json'), JSON.stringify(config));
 
   await startProcess({
@@ -67,14 +72,14 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
     args: [
       'emulators:start',
       `--project=${PROJECT_ID}`,
-      `--only=${options.withFunctions ? 'auth,firestore,functions' : 'auth,firestore'}`,
+      `--only=${options.servesApp ? 'auth,firestore,functions' : 'auth,firestore'}`,
       ...getPersistenceArgs(options.exportDirectory),
     ],
     cwd: runtimeDirectory,
     env: {
       // The hub's locator file in TMPDIR is named by project id, which all stacks share.
       TMPDIR: runtimeDirectory,
-      JAVA_TOOL_OPTIONS: `-Xmx${heapMegabytes}m -XX:TieredStopAtLevel=1 -XX:+UseSerialGC`,
+      JAVA_TOOL_OPTIONS: jvmOptions,
       // The Functions emulator starts one Node process per concurrent call.
       FUNCTIONS_EMULATOR_PARALLEL: '4',
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',

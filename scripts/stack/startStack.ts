@@ -13,7 +13,7 @@ import { startInbox } from './startInbox';
 interface StackOptions {
   bindHost?: string;
   exportDirectory?: string;
-  heapMegabytes?: number;
+  jvmOptions?: string;
   /** Rebuilds the functions when their source changes; the emulator then reloads them. */
   watch?: boolean;
 }
@@ -47,7 +47,7 @@ export async function startStack(
     ...emulatorOptions,
     ports,
     bindHost,
-    withFunctions: true,
+    servesApp: true,
     env: { WAYFELLOW_STACK_CONFIG: JSON.stringify(config) },
     onOutput: printFunctionLog,
   });

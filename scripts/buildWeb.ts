@@ -1,0 +1,4 @@
+import { runScript } from './stack/lifecycle';
+import { exportWebBuild } from './stack/webBuild';
+
+runScript(exportWebBuild);
