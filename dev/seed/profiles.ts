@@ -50,7 +50,9 @@ async function submitProfile(community: Community, handle: Handle): Promise<void
     travelCityIds,
     openToLocals: handle in LOCALS,
     photoKeys: await Promise.all([
-      community.storeJpeg('profile', member, await renderPortrait(handle, appearance)),
+      renderPortrait(handle, appearance).then((jpeg) =>
+        community.storeJpeg('profile', member, jpeg),
+      ),
       ...scenes.map((scene) => community.storeLandscape('profile', member, scene)),
     ]),
   });

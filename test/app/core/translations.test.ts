@@ -1,11 +1,8 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { en } from '../../../app/locales/en';
 import { i18n } from '../../../app/locales/i18n';
 import { isolateText } from '../../../app/utils/isolateText';
+import { readAppSource } from '../support/readAppSource';
 
-const APP_DIRECTORY = join(__dirname, '../../../app');
 const PLURAL_SUFFIX = /_(zero|one|other)$/;
 
 // The server renders the `legal` texts too, so the app does not use all of them.
@@ -17,13 +14,6 @@ function flattenTexts(texts, keyPrefix = '') {
       ? [{ key: keyPrefix + name, text: value }]
       : flattenTexts(value, `${keyPrefix}${name}.`),
   );
-}
-
-function readAppSource() {
-  return readdirSync(APP_DIRECTORY, { recursive: true, encoding: 'utf8' })
-    .filter((path) => /\.tsx?$/.test(path))
-    .map((path) => readFileSync(join(APP_DIRECTORY, path), 'utf8'))
-    .join('\n');
 }
 
 /** Returns a pattern for each quoted key in `source`. A `${...}` matches any one segment. */
