@@ -25,6 +25,7 @@ function createProject(platform) {
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native/Libraries/Renderer/implementations/',
     ],
   };
 }

@@ -7,7 +7,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalTeardown: './test/e2e/support/checkIndexes.ts',
   fullyParallel: true,
-  workers: 3,
+  workers: 2,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

@@ -80,8 +80,8 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
       // The hub's locator file in TMPDIR is named by project id, which all stacks share.
       TMPDIR: runtimeDirectory,
       JAVA_TOOL_OPTIONS: jvmOptions,
-      // The Functions emulator starts one Node process per concurrent call.
-      FUNCTIONS_EMULATOR_PARALLEL: '4',
+      // The Functions emulator starts one Node process per concurrent call, at seconds of CPU each.
+      FUNCTIONS_EMULATOR_PARALLEL: '2',
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
       // The CLI would otherwise ask the npm registry for the newest firebase-functions.
       npm_config_offline: 'true',

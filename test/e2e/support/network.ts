@@ -29,9 +29,16 @@ export async function dropResponse(route: Route) {
   await route.abort();
 }
 
-/** Waits until the persisted query cache, whose writes are throttled, matches `expected`. */
-export function waitForOfflineCache(page: Page, member: { id: string }, expected: string | RegExp) {
-  const readCache = () =>
-    page.evaluate((key) => localStorage.getItem(key) ?? '', `member/${member.id}/queries`);
-  return expect.poll(readCache).toMatch(expected);
+/** Waits until the listeners' first snapshots are persisted and the query cache matches `expected`. */
+export async function waitForOfflineCache(
+  page: Page,
+  member: { id: string },
+  expected: string | RegExp,
+) {
+  const readStore = (name) =>
+    page.evaluate((key) => localStorage.getItem(key) ?? '', `member/${member.id}/${name}`);
+
+  await expect.poll(() => readStore('connections')).toContain('"confirmed":{');
+  await expect.poll(() => readStore('chats')).toContain('"conversations":{');
+  await expect.poll(() => readStore('queries')).toMatch(expected);
 }

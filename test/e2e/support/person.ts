@@ -4,6 +4,7 @@ import type { Browser } from '@playwright/test';
 import { fetchJson } from '../../../dev/fetchOk';
 import { PUSH_TOKEN_STORAGE_KEY } from '../../../dev/project';
 import type { PushMessage } from '../../../domain/push';
+import { trackListenChannels } from './channels';
 import { acquireDevice, releaseDevice, type DeviceOptions } from './devices';
 import { createErrorLog } from './errorLog';
 import { createStoredSession } from './session';
@@ -28,6 +29,7 @@ export async function createPerson(
   const { context } = device;
   const page = await context.newPage();
   const errorLog = createErrorLog(page);
+  const endListenChannels = trackListenChannels(page);
   let hasDefaultSettings = options === undefined;
 
   return {
@@ -35,7 +37,7 @@ export async function createPerson(
     ...errorLog,
 
     /** Cuts the network. As on a phone, the app itself still loads, so `page.reload()` works. */
-    async goOffline() {
+    goOffline: async () => {
       errorLog.allowError(OFFLINE_ERRORS);
       await page.route(`${getStackUrl('app')}/**`, async (route) => {
         await route.fulfill({ response: await route.fetch() });
@@ -45,7 +47,7 @@ export async function createPerson(
 
     goOnline: () => context.setOffline(false),
 
-    setSystemTime(time: number | string) {
+    setSystemTime: (time: number | string) => {
       hasDefaultSettings = false;
       return context.clock.setSystemTime(time);
     },
@@ -56,6 +58,7 @@ export async function createPerson(
     async closeApp() {
       await page.unrouteAll({ behavior: 'ignoreErrors' });
       await (hasDefaultSettings ? releaseDevice(device) : context.close());
+      await endListenChannels();
     },
   };
 }
