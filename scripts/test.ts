@@ -3,23 +3,11 @@ import { assertEmulatorPrerequisites, findChromium } from './stack/prerequisites
 import { runCommand } from './stack/runCommand';
 import { ScriptError } from './stack/ScriptError';
 
-/** Longest first. `build:web` fills Metro's cache, so that the browser tests need not wait for it. */
-const PARALLEL_STEPS = [
-  'test:app',
-  'test:server',
-  'build:web',
-  'lint',
-  'typecheck',
-  'test:domain',
-  'format:check',
-  'knip',
-];
-
 const failedSteps: string[] = [];
 
-/** Takes npm scripts from `queue` until it is empty, and prints each one's output when it ends. */
-async function runSteps(queue: string[]): Promise<void> {
-  for (let step = queue.shift(); step; step = queue.shift()) {
+/** Runs npm scripts one after another, and prints each one's output when it ends. */
+async function runSteps(steps: string[]): Promise<void> {
+  for (const step of steps) {
     console.log(`Running ${step}...`);
     console.time(step);
     try {
@@ -37,10 +25,13 @@ runScript(async () => {
   assertEmulatorPrerequisites();
   findChromium();
 
-  // Each of these steps keeps about one core busy. The browser tests use all cores.
-  const queue = [...PARALLEL_STEPS];
-  await Promise.all([runSteps(queue), runSteps(queue)]);
-  await runSteps(['test:e2e']);
+  // Each sequence keeps one core busy. `build:web` fills Metro's cache for the browser tests.
+  await Promise.all([
+    runSteps(['test:app', 'typecheck', 'test:domain']),
+    runSteps(['test:server', 'build:web']),
+  ]);
+  // The short checks run while the browser tests' backend starts.
+  await Promise.all([runSteps(['test:e2e']), runSteps(['lint', 'format:check', 'knip'])]);
 
   if (failedSteps.length > 0) throw new ScriptError(`Failed: ${failedSteps.join(', ')}`);
   console.log('All checks passed.');

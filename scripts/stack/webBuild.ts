@@ -7,11 +7,9 @@ import { startHttpServer } from './startHttpServer';
 
 const WEB_BUILD_DIRECTORY = resolveFromRoot('dev/dist');
 
-/** Builds the dev entry for the browser, in production mode. Minifying takes a third longer. */
-export async function exportWebBuild({ minify = false } = {}): Promise<void> {
-  const minifyArgs = minify ? [] : ['--no-minify'];
-  // Expo would read a directory argument as the value of `--no-minify`.
-  await runCommand('npx', ['--workspace=dev', 'expo', 'export', '--platform=web', ...minifyArgs]);
+/** Builds the dev entry for the browser, in production mode. */
+export async function exportWebBuild(): Promise<void> {
+  await runCommand('npx', ['expo', 'export', '--platform=web', 'dev']);
 }
 
 export async function serveWebBuild(port: number): Promise<void> {
