@@ -4,9 +4,9 @@ import type { Browser } from '@playwright/test';
 import { fetchJson } from '../../../dev/fetchOk';
 import { PUSH_TOKEN_STORAGE_KEY } from '../../../dev/project';
 import type { PushMessage } from '../../../domain/push';
-import { trackListenChannels } from './channels';
 import { acquireDevice, releaseDevice, type DeviceOptions } from './devices';
 import { createErrorLog } from './errorLog';
+import { createListenerCleanup } from './listeners';
 import { createStoredSession } from './session';
 import { getStackUrl } from './stack';
 
@@ -29,7 +29,7 @@ export async function createPerson(
   const { context } = device;
   const page = await context.newPage();
   const errorLog = createErrorLog(page);
-  const endListenChannels = trackListenChannels(page);
+  const removeListeners = createListenerCleanup(page);
   let hasDefaultSettings = options === undefined;
 
   return {
@@ -58,7 +58,7 @@ export async function createPerson(
     async closeApp() {
       await page.unrouteAll({ behavior: 'ignoreErrors' });
       await (hasDefaultSettings ? releaseDevice(device) : context.close());
-      await endListenChannels();
+      await removeListeners();
     },
   };
 }
