@@ -89,8 +89,8 @@ test('signing out offline unregisters the device token on reconnect', async ({
   const [ana] = await createNamedMembers(server, 'Ana');
   const { page, goOffline, goOnline } = await openAppAs(ana.id, '/settings');
   await waitForDeviceRegistration(server, ana);
-  await goOffline();
   await page.getByRole('button', { name: /^Sign out/ }).click();
+  await goOffline();
   await getButton(getSheet(page), 'Sign out').click();
   await expect(page).toHaveURL('/welcome');
 
