@@ -25,8 +25,9 @@ export default defineConfig({
     launchOptions: getChromiumLaunchOptions([
       // The pages of one device then share a renderer, which compiles the app once.
       '--process-per-site',
-      // A test ends before V8's optimizing compilers would repay their CPU time.
-      '--js-flags=--max-opt=1',
+      // A test ends before V8's optimizing compilers would repay their CPU time, and streaming
+      // would parse the app again although the renderer has it compiled.
+      '--js-flags=--max-opt=1 --no-script-streaming',
     ]),
   },
   webServer: usesDevStack
