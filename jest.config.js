@@ -9,6 +9,17 @@ const TRANSFORMED_PACKAGES = [
   'sonner-native',
 ];
 
+// These are large and need no Babel plugin, so the much faster Sucrase transforms them.
+const SUCRASE_PACKAGES = [
+  '@?firebase',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'react-native-gesture-handler',
+  'react-native-reanimated',
+  'react-native-svg',
+  'react-native-ui-datepicker',
+];
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -18,6 +29,10 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: {
+      [`/node_modules/(${SUCRASE_PACKAGES.join('|')})/.+\\.m?[jt]sx?$`]: [
+        '@sucrase/jest-plugin',
+        { jsxRuntime: 'automatic' },
+      ],
       '\\.[jt]sx?$': createBabelTransform(platform),
       '\\.mjs$': createBabelTransform(platform),
     },

@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// React captures a stack trace for each element, which is slow at jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 // Native modules, replaced by the mocks that their own packages ship.
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
