@@ -30,6 +30,7 @@ export const ERROR_CODES = {
   audienceUnavailable: 'failed-precondition',
   mediaUnsupported: 'failed-precondition',
   tripLimitReached: 'resource-exhausted',
+  tripDeleted: 'failed-precondition',
   dailyQuotaReached: 'resource-exhausted',
   resendTooSoon: 'resource-exhausted',
   tooManyAttempts: 'resource-exhausted',

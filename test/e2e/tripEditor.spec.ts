@@ -142,3 +142,22 @@ test('a draft left by a lost response does not overwrite the stored trip', async
 
   await expect.poll(() => member.call('listUpcomingTrips', {})).toHaveLength(2);
 });
+
+test('a trip deleted on another device is saved again only after a warning', async ({
+  createTraveler,
+  openAppAs,
+}) => {
+  const trip = buildTrip('Windhoek');
+  const member = await createTraveler('Vera', [trip]);
+  const { page } = await openAppAs(member.id, `/trip/${trip.tripId}`);
+  await page.getByRole('textbox', { name: 'Notes' }).fill('Ferries and forts');
+  await member.call('deleteTrip', { tripId: trip.tripId });
+
+  await getButton(page, 'Save trip').click();
+  await expect(page.getByText('This trip was deleted.')).toBeVisible();
+  await getButton(page, 'Save trip').click();
+
+  await expect
+    .poll(() => member.call('listUpcomingTrips', {}))
+    .toMatchObject([{ notes: 'Ferries and forts' }]);
+});

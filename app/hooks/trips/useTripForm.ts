@@ -59,6 +59,7 @@ export function useTripForm(source: TripFormSource, onSaved: (trip: TripView) =>
 
   function showSaveError(error: Error): void {
     const refusal = error instanceof OperationError ? error.details : null;
+    if (refusal?.reason === 'tripDeleted') form.setValue('tripId', randomUUID());
     const field = refusal?.field && FORM_FIELDS_BY_INPUT_FIELD[refusal.field];
     if (field) form.setError(field, { message: encodeIssue(refusal.reason, refusal.limit) });
     else showFailure(error, () => void submitForm());

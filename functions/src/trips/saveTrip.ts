@@ -6,9 +6,10 @@ import type { TripDocument } from '../../../domain/model/trip';
 import { isPastTrip, listAvailableAudiences, validateTripDates } from '../../../domain/trips';
 import { requireCityLabel } from '../core/cityLabels';
 import type { MemberContext } from '../core/context';
+import { readDocument } from '../core/firestore';
 import { getCallerToday } from '../core/time';
 import { syncMatchIndex } from '../matching/syncMatchIndex';
-import { getTrips } from './collections';
+import { getDeletedTrips, getTrips } from './collections';
 import { readTripForUpdate, type TripUpdateState } from './readTripForUpdate';
 import { toTripView } from './tripViews';
 
@@ -21,6 +22,10 @@ export async function saveTrip(
   return context.db.runTransaction(async (transaction) => {
     const state = await readTripForUpdate(context, transaction, tripId);
     const { author, savedTrip, savedPlacements, otherTrips } = state;
+    if (!savedTrip && (await readDocument(getDeletedTrips(context.db).doc(tripId), transaction))) {
+      throw new OperationError('tripDeleted');
+    }
+
     const trip: TripDocument = {
       ...fields,
       id: tripId,

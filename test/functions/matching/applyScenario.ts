@@ -6,8 +6,8 @@ import { pruneMatchIndex } from '../../../functions/src/matching/pruneMatchIndex
 import { advanceTime, buildProfileInput, createMember, patchUser } from '../support/testServer';
 import { saveTrip } from '../support/trips';
 
-/** A random step can come from a suspended member, or use an audience that they cannot choose. */
-const EXPECTED_REFUSALS = ['notApproved', 'audienceUnavailable', 'notAvailable'];
+/** A random step can come from a suspended member, use a forbidden audience or save a deleted trip. */
+const EXPECTED_REFUSALS = ['notApproved', 'audienceUnavailable', 'notAvailable', 'tripDeleted'];
 
 const ACTIONS = {
   saveTrip({ server, member }, { tripIndex, trip: { relativeRange, ...fields } }) {

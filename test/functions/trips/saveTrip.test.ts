@@ -114,6 +114,15 @@ test('a deleted trip leaves Discover', async () => {
   expect(await searchMemberIds(viewer)).toEqual([]);
 });
 
+test('a save that arrives after the delete does not restore the trip', async () => {
+  const { id: tripId } = await saveTrip(member);
+  await member.call('deleteTrip', { tripId });
+
+  await expectRefusal(saveTrip(member, { tripId }), 'tripDeleted');
+
+  expect(await member.call('listUpcomingTrips', {})).toEqual([]);
+});
+
 test('a delete sent twice succeeds', async () => {
   const { id: tripId } = await saveTrip(member);
 

@@ -27,6 +27,7 @@ export function buildAccessTable(ownerId) {
     `blockLists/${ownerId}`,
     `conversations/${pairId}/processedMessages/message`,
     'dailyUsage/day',
+    'deletedTrips/trip',
     'deviceTokens/token',
     'ipMailUsage/hash',
     'mailboxes/hash',
