@@ -19,7 +19,7 @@ test('an incoming request shows its note and overlap, and a tick once accepted',
   const { page } = await openAppAs(ana.id, '/connections');
   const card = getCard(page, LONG_NAME);
   await expect(card).toContainText('Up for the bog walk on Saturday?');
-  await expect(card).toContainText('11 days together in Tampere');
+  await expect(card).toContainText('Tampere · 11 days together');
   await checkScreen(page, 'connections-incoming');
 
   await getButton(card, `Accept, ${LONG_NAME}`).click();

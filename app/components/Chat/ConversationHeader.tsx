@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { OverlapSummary } from '../../../domain/contract/discover';
 import type { MemberSummary } from '../../../domain/contract/views';
 import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../constants/theme';
-import { describeOverlap } from '../../utils/chat/chatLabels';
+import { describeOverlap } from '../../utils/describeOverlap';
 import { AppText } from '../Common/AppText';
 import { PressableScale } from '../Common/PressableScale';
 import { MemberAvatar } from '../Members/MemberAvatar';

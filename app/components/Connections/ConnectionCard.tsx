@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ConnectionView } from '../../../domain/contract/connections';
 import { colors, radii, spacing } from '../../constants/theme';
+import { describeOverlap } from '../../utils/describeOverlap';
 import { AppText } from '../Common/AppText';
 import { Card } from '../Common/Card';
+import { Chip } from '../Common/Chip';
 import { IconButton } from '../Common/IconButton';
 import { ConnectionSummary } from './ConnectionSummary';
-import { OverlapChip } from './OverlapChip';
 
 type ConnectionCardProps = {
   connection: ConnectionView;
@@ -33,7 +34,7 @@ export function ConnectionCard({ connection, onOpenMenu, children }: ConnectionC
           style={styles.menuButton}
         />
       </View>
-      {overlap && <OverlapChip overlap={overlap} />}
+      {overlap && <Chip icon="calendar-outline" tone="info" label={describeOverlap(overlap)} />}
       {note !== '' && (
         <View style={styles.note}>
           <AppText>{note}</AppText>

@@ -1,15 +1,12 @@
 import { isToday } from 'date-fns/isToday';
 
 import { getMessageKind } from '../../../domain/chat';
-import type { OverlapSummary } from '../../../domain/contract/discover';
 import type { MessageContent, MessageKind } from '../../../domain/model/chat';
 import { toEpochMs } from '../../../domain/model/timestamp';
 import { collapseWhitespace } from '../../../domain/text';
 import { i18n } from '../../locales/i18n';
 import { formatClockTime, formatDayLabel } from '../formatDates';
 import type { Conversation } from './types';
-
-const MAX_NAMED_CITY_COUNT = 2;
 
 /** The clock time if the last message is from today, and its day otherwise. */
 export function formatConversationTime({ lastMessageAt }: Conversation): string {
@@ -25,15 +22,6 @@ export function describeLastMessage({ lastMessage, partnerId }: Conversation): s
 
 export function describeUnsentMessage(message: MessageContent): string {
   return describeContent(getMessageKind(message), collapseWhitespace(message.body));
-}
-
-/** "Lisbon · 6 days together" */
-export function describeOverlap({ cities, daysTogether }: OverlapSummary): string {
-  const location =
-    cities.length <= MAX_NAMED_CITY_COUNT
-      ? cities.map(({ name }) => name).join(', ')
-      : i18n.t('chat.overlapCities', { total: cities.length });
-  return i18n.t('chat.overlap', { count: daysTogether, location });
 }
 
 function describeContent(kind: MessageKind, text: string): string {
