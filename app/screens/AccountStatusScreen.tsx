@@ -25,7 +25,7 @@ export function AccountStatusScreen() {
           </AppText>
           <AccountMenu variant="dark" />
         </View>
-        <OfflineBanner detail={t('accountStatus.offline')} />
+        <OfflineBanner />
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <StatusSection />
         </ScrollView>

@@ -24,7 +24,12 @@ export function OfflineBanner({ detail }: OfflineBannerProps) {
       >
         {t('common.offline.label')}
       </AppText>
-      <AppText variant="caption" color="warning" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <AppText
+        variant="chip"
+        color="warning"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.detail}
+      >
         {detail ?? t('common.offline.detail')}
       </AppText>
     </View>
@@ -42,4 +47,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.warningWash,
   },
   label: { flexShrink: 0 },
+  detail: { fontWeight: '400' },
 });
