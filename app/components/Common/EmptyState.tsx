@@ -23,7 +23,7 @@ export function EmptyState({ icon, title, message, tone = 'brand', action }: Emp
     <Card style={styles.card}>
       <Circle size={140} top={-60} right={-44} color={wash} opacity={0.8} />
       <Circle size={36} top={44} left={32} color={wash} />
-      <Circle size={110} bottom={-56} left={-30} color={wash} opacity={0.6} />
+      <Circle size={110} bottom={-78} left={-30} color={wash} opacity={0.6} />
       <IconDisc icon={icon} tone={tone} size={sizes.disc.empty} />
       <AppText
         role="heading"

@@ -17,6 +17,7 @@ export function ProfileActions({ member, isOwnProfile }: ProfileActionsProps) {
   const navigation = useNavigation();
   const status = useConnectionStatus(member.id);
   const [isNoteSheetOpen, setIsNoteSheetOpen] = useState(false);
+  const isConnected = status.kind === 'connected';
 
   if (isOwnProfile) {
     return (
@@ -35,18 +36,22 @@ export function ProfileActions({ member, isOwnProfile }: ProfileActionsProps) {
           label={t('profile.addNote')}
           variant="washed"
           onPress={() => setIsNoteSheetOpen(true)}
-          style={styles.secondary}
+          style={styles.action}
         />
       )}
-      <ConnectButton member={member} size="regular" style={styles.primary} />
-      {status.kind === 'connected' && (
+      <ConnectButton
+        member={member}
+        size="regular"
+        style={isConnected ? styles.action : styles.wideAction}
+      />
+      {isConnected && (
         <Button
           label={t('connections.actions.message')}
           icon="chatbubble-outline"
           onPress={() =>
             navigation.navigate('Conversation', { memberId: member.id }, { pop: true })
           }
-          style={styles.primary}
+          style={styles.action}
         />
       )}
       <RequestNoteSheet
@@ -60,6 +65,6 @@ export function ProfileActions({ member, isOwnProfile }: ProfileActionsProps) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  primary: { flexGrow: 4, flexBasis: 150 },
-  secondary: { flexGrow: 1 },
+  action: { flexGrow: 1 },
+  wideAction: { flexGrow: 4, flexBasis: 150 },
 });

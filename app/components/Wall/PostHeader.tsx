@@ -68,7 +68,7 @@ export function PostHeader({ post }: PostHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1, marginStart: spacing.md, marginEnd: spacing.xs },
+  text: { flex: 1, marginStart: spacing.md, marginEnd: spacing.sm },
   // The city's touch target extends under the name.
   name: { zIndex: 1 },
   menuButton: { marginEnd: -spacing.md },
