@@ -22,6 +22,8 @@ type TextFieldProps = Omit<TextInputProps, 'maxLength' | 'style' | 'value'> & {
   trailing?: ReactNode;
   hint?: string;
   error?: string;
+  /** Outlines the field for an error that its parent displays. */
+  hasGroupError?: boolean;
   /** Shows a counter. Input beyond `limit` is flagged and never truncated. */
   limit?: number;
   style?: StyleProp<ViewStyle>;
@@ -36,6 +38,7 @@ export function TextField({
   trailing,
   hint,
   error,
+  hasGroupError = false,
   limit,
   multiline,
   onFocus,
@@ -44,7 +47,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const isInvalid = !!error || (limit !== undefined && value.trim().length > limit);
+  const isOverLimit = limit !== undefined && value.trim().length > limit;
+  const isInvalid = !!error || hasGroupError || isOverLimit;
 
   return (
     <Field

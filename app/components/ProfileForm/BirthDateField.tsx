@@ -67,6 +67,7 @@ export function BirthDateField({ value, error, isOwnDate = true, onChange }: Bir
               label={t('profileForm.birthDate.partLabel', { part })}
               placeholder={part}
               value={value[name]}
+              hasGroupError={!!error}
               inputMode="numeric"
               autoComplete={Platform.select({ native: `birthdate-${name}` as const })}
               onChangeText={(text) => changePart(name, index, text)}
