@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../constants/theme';
@@ -12,11 +12,21 @@ export function UnderlineTabs<Value extends string>(props: TabListProps<Value>) 
   const [viewportWidth, setViewportWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const [scrollOffset, setScrollOffset] = useState(0);
-  const hasHiddenTabs = contentWidth - viewportWidth - scrollOffset > END_PADDING;
+  const scrollRef = useRef<ScrollView>(null);
+  const maxOffset = Math.max(contentWidth - viewportWidth, 0);
+  const hasHiddenTabs = maxOffset - scrollOffset > END_PADDING;
+
+  // An offset proportional to the index reveals the selected tab without measuring each one.
+  const selectedIndex = props.options.findIndex(({ value }) => value === props.value);
+  const selectedOffset = (maxOffset * selectedIndex) / (props.options.length - 1);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: selectedOffset });
+  }, [selectedOffset]);
 
   return (
     <View onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
