@@ -51,6 +51,7 @@ test('every field of the draft survives a restart and is saved', async ({ server
   await getTextbox(page, 'Bio').fill('Slow traveler, early riser.');
   await pressButton(page, 'Languages, Choose languages');
   await page.getByRole('checkbox', { name: 'English' }).click();
+  await checkScreen(page, 'language-picker');
   await pressButton(page, 'Done');
   await page.getByRole('checkbox', { name: 'Hiking' }).click();
   await page.getByRole('checkbox', { name: 'Solo' }).click();
@@ -88,7 +89,10 @@ test('"Use my location" suggests the nearest city', async ({ openAppAs }) => {
   await openHomeCityPicker(page);
 
   await pressButton(page, 'Use my location');
-  await page.getByRole('button', { name: 'Lisbon' }).click();
+  const suggestion = page.getByRole('button', { name: 'Lisbon' });
+  await expect(suggestion).toBeVisible();
+  await checkScreen(page, 'city-picker');
+  await suggestion.click();
 
   await expect(page.getByRole('button', { name: 'Home city, Lisbon, Portugal' })).toBeVisible();
 });

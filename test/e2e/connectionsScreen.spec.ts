@@ -177,10 +177,10 @@ test('a list that was never selected is available offline', async ({ server, ope
 test('a list that failed to load can be retried', async ({ server, openAppAs }) => {
   const [ana, ben] = await createNamedMembers(server, 'Ana', 'Ben');
   await connectMembers(ana, ben);
-  const person = await openAppAs(ana.id, '/you');
+  const person = await openAppAs(ana.id, 'about:blank');
   const { page } = person;
   const stopAborting = await abortOperation(person, 'listConnections');
-  await selectTab(page, 'Connections');
+  await page.goto('/connections');
   await expect(page.getByRole('heading', { name: "That didn't load" })).toBeVisible();
   await checkScreen(page, 'connections-error');
 

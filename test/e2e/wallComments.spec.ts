@@ -60,7 +60,10 @@ test('a deleted comment with a reply leaves a placeholder', async ({ server, ope
 
   await getButton(getArticle(page, comment.text), 'Comment options').click();
   await getButton(page, 'Delete').click();
-  await getButton(getSheet(page, 'Delete this comment?'), 'Delete').click();
+  const confirmation = getSheet(page, 'Delete this comment?');
+  await expect(confirmation).toBeVisible();
+  await checkScreen(page, 'comment-delete');
+  await getButton(confirmation, 'Delete').click();
 
   await expect(page.getByText('This comment is not available.')).toBeVisible();
   await expect(getArticle(page, 'Thank you!')).toBeVisible();
