@@ -25,13 +25,14 @@ runScript(async () => {
   assertEmulatorPrerequisites();
   findChromium();
 
-  // Each sequence keeps one core busy. `build:web` fills Metro's cache for the browser tests.
+  // The sequences take about equally long. `build:web` fills Metro's cache for the browser tests.
   await Promise.all([
-    runSteps(['test:app', 'typecheck', 'test:domain']),
-    runSteps(['test:server', 'build:web']),
+    runSteps(['test:server']),
+    runSteps(['test:app']),
+    runSteps(['build:web', 'test:domain', 'typecheck', 'lint']),
   ]);
   // The short checks run while the browser tests' backend starts.
-  await Promise.all([runSteps(['test:e2e']), runSteps(['lint', 'format:check', 'knip'])]);
+  await Promise.all([runSteps(['test:e2e']), runSteps(['format:check', 'knip'])]);
 
   if (failedSteps.length > 0) throw new ScriptError(`Failed: ${failedSteps.join(', ')}`);
   console.log('All checks passed.');
