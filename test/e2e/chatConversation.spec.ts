@@ -18,7 +18,7 @@ import {
 import { connectMembers } from './support/connections';
 import { getButton, getSheet } from './support/locators';
 import { createNamedMembers, LONG_NAME } from './support/members';
-import { abortOperation } from './support/network';
+import { abortOperation, delaySnapshots } from './support/network';
 import { buildTrip } from './support/trips';
 
 test('a conversation shows days, links, photos and the overlap', async ({ server, openAppAs }) => {
@@ -57,6 +57,20 @@ test('scrolling up loads older pages down to the first message', async ({ server
 
   await getButton(page, 'Go to the newest message').click();
   await expect(getBubble(page, 'Stop 45.')).toBeInViewport();
+});
+
+test('a first message stays on screen while the listener lags', async ({ server, openAppAs }) => {
+  const { ana, ben } = await createChatPair(server);
+  const { page } = await openAppAs(ana.id, 'about:blank');
+  await delaySnapshots(page, 300);
+  await page.goto(`/chat/${ben.id}`);
+  await expect(page.getByRole('heading', { name: "You're connected" })).toBeVisible();
+
+  await sendText(page, 'Hello Ben');
+  const firstBubble = await getBubble(page, 'Hello Ben').elementHandle();
+  await expectStatus(page, 'Hello Ben', 'Sent');
+
+  expect(await firstBubble.evaluate((element) => element.isConnected)).toBe(true);
 });
 
 test('a draft is kept through a restart', async ({ server, openAppAs }) => {

@@ -45,8 +45,9 @@ export async function fetchNewestPage(
   context: ChatContext,
   newestKnown: Message | undefined,
 ): Promise<MessageRange> {
-  const bounds = newestKnown ? [endAt(...toCursor(newestKnown))] : [];
-  return toMessageRange(await getDocsFromServer(query(buildPageQuery(context), ...bounds)));
+  // A query without a bound would equal the listener's and get its last snapshot, which can lag.
+  const bound = newestKnown ? endAt(...toCursor(newestKnown)) : endAt(toTimestamp(0));
+  return toMessageRange(await getDocsFromServer(query(buildPageQuery(context), bound)));
 }
 
 export async function fetchOlderPage(

@@ -4,6 +4,9 @@ export const MESSAGE_PAGE_SIZE = 30;
 
 /** A `page` that shares no message with `range` replaces it, because there may be a gap between. */
 export function mergeNewestPage(range: MessageRange | undefined, page: MessageRange): MessageRange {
+  // Messages are never deleted, so an empty page cannot be newer than `range`.
+  if (range && page.messages.length === 0) return range;
+
   const pageIds = new Set(page.messages.map(({ id }) => id));
   if (!range?.messages.some(({ id }) => pageIds.has(id))) return page;
 

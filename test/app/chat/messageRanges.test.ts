@@ -18,6 +18,10 @@ describe('mergeNewestPage', () => {
     expect(mergeNewestPage(buildRange([1, 2]), page)).toEqual(page);
   });
 
+  test('ignores an empty page that arrives after the first message', () => {
+    expect(mergeNewestPage(buildRange([1]), buildRange([]))).toEqual(buildRange([1]));
+  });
+
   test('replaces a message that has been erased', () => {
     const page = { messages: [{ ...buildMessage(1), body: '' }], hasOlder: false };
 

@@ -29,6 +29,24 @@ export async function dropResponse(route: Route) {
   await route.abort();
 }
 
+/** From the next page load, Firestore's snapshots arrive late and its write responses do not. */
+export function delaySnapshots(page: Page, delayMs: number) {
+  return page.addInitScript((chunkDelayMs) => {
+    const originalFetch = window.fetch;
+    window.fetch = async (...args) => {
+      const response = await originalFetch(...args);
+      if (!response.url.includes('/Listen/channel')) return response;
+      const delayStream = new TransformStream({
+        async transform(chunk, controller) {
+          await new Promise((resolve) => setTimeout(resolve, chunkDelayMs));
+          controller.enqueue(chunk);
+        },
+      });
+      return new Response(response.body.pipeThrough(delayStream), response);
+    };
+  }, delayMs);
+}
+
 /** Waits until the listeners' first snapshots are persisted and the query cache matches `expected`. */
 export async function waitForOfflineCache(
   page: Page,
