@@ -29,6 +29,8 @@ export function MediaImage({ mediaKey, label = '', contentFit = 'cover', style }
       contentFit={contentFit}
       accessible={label !== ''}
       accessibilityLabel={label}
+      // A browser's own image drag would cancel the gestures that reorder and swipe photos.
+      draggable={false}
       transition={FADE_DURATION_MS}
       style={[contentFit === 'cover' && styles.placeholder, style]}
     />
