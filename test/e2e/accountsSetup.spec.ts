@@ -110,11 +110,11 @@ test('with location denied, the city is typed instead', async ({ openAppAs }) =>
 });
 
 test('there is no photo step when the server has no media store', async ({ openAppAs }) => {
-  const { page } = await openAppAs(newcomer.id);
+  const { page } = await openAppAs(newcomer.id, 'about:blank');
   const result = { hasMedia: false, hasPush: false };
   // During setup, `startSession` is the only operation that the app calls.
   await page.route('**/member', (route) => route.fulfill({ json: { result } }));
-  await page.reload();
+  await page.goto('/');
 
   await advanceToAboutStep(page, 'Maya');
 

@@ -1,8 +1,6 @@
 import { createMember } from '../../dev/seed/factories';
 import { checkScreen, expect, test } from './support';
 
-const CLIPBOARD_OPTIONS = { permissions: ['clipboard-read', 'clipboard-write'] };
-
 const readClipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 
 test('a member copies their referral code', async ({ server, openAppAs }) => {
@@ -12,7 +10,7 @@ test('a member copies their referral code', async ({ server, openAppAs }) => {
       openToLocals: true,
     },
   });
-  const { page } = await openAppAs(member.id, '/you', CLIPBOARD_OPTIONS);
+  const { page } = await openAppAs(member.id, '/you');
   await expect(page.getByText('Berlin, Germany')).toBeVisible();
   await checkScreen(page, 'you-long-name');
 
@@ -31,12 +29,12 @@ test('a shared invitation shows the code and fills it in at sign-in', async ({
 }) => {
   const member = await createMember(server);
   const { referralCode } = member.user;
-  const referrer = await openAppAs(member.id, '/referral', CLIPBOARD_OPTIONS);
+  const referrer = await openAppAs(member.id, '/referral');
   await referrer.page.getByRole('button', { name: 'Share' }).click();
   await expect(referrer.page.getByText('Link copied')).toBeVisible();
   const [link] = (await readClipboard(referrer.page)).match(/http\S+/);
 
-  const { page } = await openApp(link, CLIPBOARD_OPTIONS);
+  const { page } = await openApp(link);
   await checkScreen(page, 'link-invitation');
   await page.getByRole('button', { name: 'Copy code' }).click();
   await expect.poll(() => readClipboard(page)).toBe(referralCode);

@@ -36,7 +36,7 @@ test('the city list loads with the city picker, not at start-up', async ({ serve
 test('leaving a post ends its listener', async ({ server, openAppAs }) => {
   const [ana] = await createNamedMembers(server, 'Ana');
   const { post } = await ana.call('createPost', buildPostInput());
-  const { page } = await openAppAs(ana.id);
+  const { page } = await openAppAs(ana.id, 'about:blank');
   const getListenerPaths = trackListeners(page, 'posts/');
   await page.goto(`/post/${post.id}`);
   await expect.poll(getListenerPaths).toEqual([`posts/${post.id}`]);
@@ -50,7 +50,7 @@ test('leaving a conversation ends its listeners', async ({ server, openAppAs }) 
   const [ana, ben] = await createNamedMembers(server, 'Ana', 'Ben');
   await connectMembers(ana, ben);
   const conversationPath = `conversations/${buildPairId(ana.id, ben.id)}`;
-  const { page } = await openAppAs(ana.id);
+  const { page } = await openAppAs(ana.id, 'about:blank');
   const getListenerPaths = trackListeners(page, conversationPath);
   await page.goto(`/${linkPaths.conversation(ben.id)}`);
   await expect

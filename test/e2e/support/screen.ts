@@ -29,7 +29,9 @@ async function expectAccessible(page: Page) {
   await waitForStableLayout(page);
   if (await page.evaluate(() => !window.axe)) await page.evaluate(axeSource);
   const violations = await page.evaluate(async () => {
-    const results = await window.axe.run({ resultTypes: ['violations'] });
+    // The slow `region` rule reports only moderate violations.
+    const rules = { region: { enabled: false } };
+    const results = await window.axe.run({ resultTypes: ['violations'], rules });
     return results.violations;
   });
   const findings = violations
