@@ -5,6 +5,8 @@ export default defineConfig({
   test: {
     // Tests provoke failures that the server logs.
     silent: 'passed-only',
+    // The default on two cores is one worker, which idles while the emulator holds a lock.
+    maxWorkers: 2,
     projects: [
       {
         test: {

@@ -27,9 +27,9 @@ runScript(async () => {
 
   // The sequences take about equally long. `build:web` fills Metro's cache for the browser tests.
   await Promise.all([
-    runSteps(['test:server']),
+    runSteps(['test:server', 'test:domain']),
     runSteps(['test:app']),
-    runSteps(['build:web', 'test:domain', 'typecheck', 'lint']),
+    runSteps(['build:web', 'typecheck', 'lint']),
   ]);
   // The short checks run while the browser tests' backend starts.
   await Promise.all([runSteps(['test:e2e']), runSteps(['format:check', 'knip'])]);
